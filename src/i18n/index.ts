@@ -23,4 +23,4 @@ void i18n.init({
 });
 
 /** For code outside components, which take theirs from `useTranslation`. */
-export const t = i18n.getFixedT(null);
+export const t = i18n.getFixedT(null, 'translation');
