@@ -12,6 +12,7 @@ const danger = '#F07F7A';
 
 export const colors = {
   page: '#151718',
+  sheet: '#181A1C',
   card: '#1E2024',
   raised: '#24272C',
   floating: '#30343B',

@@ -27,11 +27,12 @@ export const common = {
   failed: {
     title: 'That didn’t load',
     unknown: 'Something went wrong. Please try again.',
-    nextPage: 'We couldn’t load any more.',
+    nextPage: 'We couldn’t load any more',
   },
   offline: {
     label: 'Offline',
     banner: 'Showing what was saved on this phone',
+    nextPage: 'The rest loads when you reconnect',
     title: 'No connection',
     body: 'This will load by itself as soon as you’re back online.',
   },

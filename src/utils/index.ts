@@ -1,0 +1,6 @@
+export * from './dates';
+export * from './forms';
+export * from './numbers';
+export * from './text';
+export * from './useDebounced';
+export * from './useNow';
