@@ -1,4 +1,5 @@
-import { getIn, setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { fieldErrors } from '@liftkin/domain';
+import { useFormik, type FormikValues } from 'formik';
 import { z } from 'zod';
 import { errorMessage } from './text';
 
@@ -6,15 +7,10 @@ const refusalWithFields = z.object({ fields: z.record(z.string(), z.string()) })
 
 /** Formik's `validate` for a zod schema: each field gets its first message. */
 export function validateWith(schema: z.ZodType) {
-  return <Values>(values: Values): FormikErrors<Values> => {
-    let errors: FormikErrors<Values> = {};
+  return (values: unknown) => {
+    const { error } = schema.safeParse(values);
 
-    for (const { path, message } of schema.safeParse(values).error?.issues ?? []) {
-      const field = String(path[0] ?? 'form');
-      if (!getIn(errors, field)) errors = setIn(errors, field, message);
-    }
-
-    return errors;
+    return error ? fieldErrors(error) : {};
   };
 }
 

@@ -2,5 +2,6 @@ export * from './dates';
 export * from './forms';
 export * from './numbers';
 export * from './text';
+export * from './toggled';
 export * from './useDebounced';
 export * from './useNow';

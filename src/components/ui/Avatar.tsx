@@ -1,3 +1,4 @@
+import type { Person } from '@liftkin/domain';
 import { Image } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +9,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TWO_LETTERS_FROM = 36;
-
-export interface Person {
-  id: string;
-  displayName: string;
-  photoUrl: string | null;
-}
 
 interface Props {
   /** Null for a member who is gone. */

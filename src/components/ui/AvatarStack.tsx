@@ -1,6 +1,7 @@
+import type { Person } from '@liftkin/domain';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
-import { Avatar, type Person } from './Avatar';
+import { Avatar } from './Avatar';
 import { Row } from './Row';
 import { Text } from './Text';
 

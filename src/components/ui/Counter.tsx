@@ -1,3 +1,4 @@
+import { characterCount } from '@liftkin/domain';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../utils';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ interface Props {
 
 export function Counter({ text, limit }: Props) {
   const { t } = useTranslation();
-  const used = [...text].length;
+  const used = characterCount(text);
 
   return (
     <Text variant="micro" tone={used > limit ? 'danger' : 'muted'} tabular>

@@ -1,5 +1,5 @@
 export { ActionSheet, type MenuAction } from './ActionSheet';
-export { Avatar, type Person } from './Avatar';
+export { Avatar } from './Avatar';
 export { AvatarStack } from './AvatarStack';
 export { Badge } from './Badge';
 export { Button, type Action } from './Button';

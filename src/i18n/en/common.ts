@@ -36,6 +36,10 @@ export const common = {
     title: 'No connection',
     body: 'This will load by itself as soon as you’re back online.',
   },
+  channels: {
+    activity: 'Pack, chats and invitations',
+    reminders: 'Session reminders',
+  },
   list: {
     separator: ', ',
     last: '{{rest}} and {{last}}',

@@ -1,0 +1,53 @@
+import type { Card as Member } from '@liftkin/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Row, ScoreRing, Stack, Text, Touchable } from '../ui';
+import { MemberTags } from './MemberTags';
+import { SlotStrip } from './SlotStrip';
+
+interface Props {
+  member: Member;
+  subtitle?: string;
+  hero?: boolean;
+  /** A smaller head and no bio. */
+  compact?: boolean;
+  /** Makes the head a button. */
+  onPress?: () => void;
+  /** The card's actions. */
+  children?: ReactNode;
+}
+
+export function MemberCard({ member, subtitle, hero, compact, onPress, children }: Props) {
+  const size = compact ? 50 : 60;
+
+  const head = (
+    <Row>
+      <Avatar person={member} size={size} />
+      <Stack gap="xxs" flex>
+        <Text variant="name" style={!compact && styles.largeName}>
+          {member.displayName}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="small" tone={hero ? 'soft' : 'muted'}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      <ScoreRing score={member.match.score} size={size} />
+    </Row>
+  );
+
+  return (
+    <Card variant={hero ? 'hero' : 'plain'} aria-label={member.displayName}>
+      {onPress ? <Touchable onPress={onPress}>{head}</Touchable> : head}
+      <MemberTags member={member} />
+      {Boolean(member.bio) && !compact && <Text tone="soft">{member.bio}</Text>}
+      <SlotStrip member={member} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeName: { fontSize: 20, lineHeight: 25, fontWeight: '700', letterSpacing: -0.4 },
+});
