@@ -1,1 +1,1 @@
-export const auth = {} as const;
+export const auth = { signOut: 'Sign out' } as const;

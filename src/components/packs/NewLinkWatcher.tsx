@@ -1,0 +1,3 @@
+export function NewLinkWatcher() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WarningSheet() {
+  return null;
+}

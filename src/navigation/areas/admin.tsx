@@ -1,0 +1,6 @@
+export type AdminParams = {
+  AdminReports: undefined;
+  AdminHistory: undefined;
+};
+
+export const adminScreens = <></>;

@@ -1,0 +1,5 @@
+export type ChatParams = {
+  Conversation: { conversationId: string };
+};
+
+export const chatScreens = <></>;

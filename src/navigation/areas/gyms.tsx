@@ -1,0 +1,7 @@
+export type GymsParams = {
+  GymSearch: undefined;
+  AddGym: { name?: string } | undefined;
+  GymDetail: { gymId: string };
+};
+
+export const gymsScreens = <></>;

@@ -1,0 +1,6 @@
+export type MatchingParams = {
+  MemberProfile: { memberId: string };
+  Skipped: undefined;
+};
+
+export const matchingScreens = <></>;

@@ -1,0 +1,7 @@
+export type ProfileParams = {
+  MyProfile: undefined;
+  EditProfile: undefined;
+  Password: undefined;
+};
+
+export const profileScreens = <></>;

@@ -1,0 +1,40 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useCallback, useContext, useEffect } from 'react';
+import { IncomingLinkContext } from '../context/IncomingLinkProvider';
+import { actionForLink } from './links';
+import type { TabParams } from './types';
+
+/** Goes to a tab from anywhere, closing the screens that cover the tabs. */
+export function useOpenTab() {
+  const navigation = useNavigation();
+
+  return useCallback(
+    (tab: NavigatorScreenParams<TabParams>) => navigation.navigate('Tabs', tab, { pop: true }),
+    [navigation],
+  );
+}
+
+export function useOpenLink() {
+  const navigation = useNavigation();
+
+  return useCallback(
+    (url: string) => {
+      const action = actionForLink(url);
+      if (action) navigation.dispatch(action);
+    },
+    [navigation],
+  );
+}
+
+/** Opens the link that launched the app, and any that is tapped while it runs. */
+export function useIncomingLinks() {
+  const link = useContext(IncomingLinkContext);
+  const openLink = useOpenLink();
+
+  useEffect(() => {
+    if (!link) return;
+
+    link.done();
+    openLink(link.url);
+  }, [link, openLink]);
+}

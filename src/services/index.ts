@@ -1,0 +1,2 @@
+export { ApiError, hasCode, isOutage } from './ApiError';
+export { createServices, type Services } from './createServices';

@@ -1,0 +1,57 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { t } from '../i18n';
+import type { CrashReports, KeyValueStore } from '../services/device';
+import { MEMBER_KEYS } from '../services/memberStorage';
+import { drafts } from './drafts';
+import { filters } from './filters';
+import { onboarding } from './onboarding';
+import { outbox } from './outbox';
+
+/** A slice may gain fields freely. Any other change of shape needs a new version and a migration. */
+const VERSION = 1;
+
+const reducer = combineSlices(drafts, filters, onboarding, outbox);
+
+export type RootState = ReturnType<typeof reducer>;
+
+export function createStore(storage: KeyValueStore, crashReports: CrashReports) {
+  let lastWrite = Promise.resolve();
+
+  const persistence = {
+    key: MEMBER_KEYS.store,
+    keyPrefix: '',
+    version: VERSION,
+    storage: {
+      ...storage,
+      setItem: (key: string, value: string) => (lastWrite = storage.setItem(key, value)),
+    },
+    stateReconciler: autoMergeLevel2,
+    // Any other value gives up on a slow read, and overwrites the queue with an empty one.
+    timeout: 0,
+    writeFailHandler: crashReports.capture,
+  };
+
+  const store = configureStore({
+    reducer: persistReducer<RootState>(persistence, reducer),
+    middleware: defaults =>
+      defaults({
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], warnAfter: Infinity },
+      }),
+  });
+
+  const persistor = persistStore(store);
+
+  async function flush() {
+    // This resolves even if the write failed.
+    await persistor.flush();
+
+    await lastWrite.catch(() => Promise.reject(new Error(t('shell.errors.storage'))));
+  }
+
+  return { store, persistor, flush };
+}
+
+export type AppStore = ReturnType<typeof createStore>['store'];
