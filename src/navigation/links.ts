@@ -1,4 +1,8 @@
-import { getActionFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import type { RootParams } from './types';
 
 const SCHEME = 'liftkin://';

@@ -13,4 +13,6 @@ export const authScreens = (
   </>
 );
 
-export const onboardingScreens = <RootStack.Screen name="Onboarding" component={OnboardingScreen} />;
+export const onboardingScreens = (
+  <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+);

@@ -1,4 +1,5 @@
-export type GuidePageId = 'firstVisit' | 'whatToBring' | 'etiquette' | 'spotting' | 'meetingSafely' | 'glossary';
+export type GuidePageId =
+  'firstVisit' | 'whatToBring' | 'etiquette' | 'spotting' | 'meetingSafely' | 'glossary';
 
 export type GuideParams = {
   Guide: undefined;

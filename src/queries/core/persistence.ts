@@ -1,6 +1,6 @@
 import { DAY, type RouteName } from '@liftkin/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../../services/device';
 import { MEMBER_KEYS } from '../../services/memberStorage';
@@ -79,7 +79,7 @@ export function persistenceIn(storage: KeyValueStore) {
     buster: SHAPE_VERSION,
     maxAge: 30 * DAY,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }: Query) =>
+      shouldDehydrateQuery: ({ queryKey, state }: Pick<SavedQuery, 'queryKey' | 'state'>) =>
         state.data !== undefined && isOneOf(SAVED_ROUTES, queryKey),
     },
   };
