@@ -4,4 +4,5 @@ export * from './numbers';
 export * from './text';
 export * from './toggled';
 export * from './useDebounced';
+export * from './useLargeText';
 export * from './useNow';

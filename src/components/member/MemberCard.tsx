@@ -1,9 +1,12 @@
 import type { Card as Member } from '@liftkin/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useLargeText } from '../../utils';
 import { Avatar, Card, Row, ScoreRing, Stack, Text, Touchable } from '../ui';
 import { MemberTags } from './MemberTags';
 import { SlotStrip } from './SlotStrip';
+
+const ROOMY_WIDTH = 375;
 
 interface Props {
   member: Member;
@@ -18,13 +21,16 @@ interface Props {
 }
 
 export function MemberCard({ member, subtitle, hero, compact, onPress, children }: Props) {
-  const size = compact ? 50 : 60;
+  const { width } = useWindowDimensions();
+  const largeText = useLargeText();
+  const roomy = !compact && !largeText && width >= ROOMY_WIDTH;
+  const size = roomy ? 60 : 48;
 
   const head = (
     <Row>
       <Avatar person={member} size={size} />
       <Stack gap="xxs" flex>
-        <Text variant="name" style={!compact && styles.largeName}>
+        <Text variant="name" numberOfLines={largeText ? 2 : 1} style={roomy && styles.largeName}>
           {member.displayName}
         </Text>
         {Boolean(subtitle) && (

@@ -1,4 +1,5 @@
 import type { Card, Person } from '@liftkin/domain';
+import { useLargeText } from '../../utils';
 import { Avatar, ListRow, ScoreRing, type ListRowProps } from '../ui';
 import { goalAndLevel } from './wording';
 
@@ -8,12 +9,14 @@ interface Props extends Partial<ListRowProps> {
 }
 
 export function MemberRow({ member, ...row }: Props) {
+  const largeText = useLargeText();
   const card = 'match' in member ? member : undefined;
 
   return (
     <ListRow
       title={member.displayName}
       titleVariant="name"
+      titleLines={largeText ? 2 : 1}
       subtitle={card && goalAndLevel(card)}
       leading={<Avatar person={member} />}
       trailing={card && !row.actions ? <ScoreRing score={card.match.score} /> : undefined}

@@ -35,7 +35,12 @@ export function Button({ label, variant = 'primary', small, grow, icon, busy, ..
   return (
     <Touchable
       busy={busy}
-      style={[styles.button, styles[variant], small && styles.small, { flexGrow: grow }]}
+      style={[
+        styles.button,
+        styles[variant],
+        small && styles.small,
+        grow !== undefined && [styles.growing, { flexGrow: grow }],
+      ]}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
@@ -55,13 +60,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     minHeight: sizes.control,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.clear,
   },
   small: { minHeight: sizes.touch, paddingHorizontal: spacing.lg, borderRadius: sizes.touch / 2 },
+  growing: { paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.wash, borderColor: colors.outline },
   danger: { backgroundColor: tint(colors.danger, 0.1), borderColor: tint(colors.danger, 0.3) },

@@ -23,7 +23,7 @@ export function Card({ variant = 'plain', gap = 'md', onPress, style, children, 
       {variant === 'hero' && (
         <>
           <Gradient from={colors.card} to={colors.heroEnd} />
-          <Glow x={0} y={0} radius={260} opacity={0.18} />
+          <Glow x={0} y={0} radius={180} opacity={0.18} />
         </>
       )}
       {children}

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Counter } from './Counter';
 import { ErrorText } from './ErrorText';
+import { FieldLabel } from './FieldLabel';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
-import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -44,12 +44,9 @@ export function Field({ label, hideLabel, error, hint, limit, password, ...input
   return (
     <Stack gap="sm">
       {!hideLabel && (
-        <Row justify="space-between">
-          <Text variant="caps" tone="muted" aria-hidden>
-            {label}
-          </Text>
+        <FieldLabel label={label}>
           {limit !== undefined && <Counter text={input.value} limit={limit} />}
-        </Row>
+        </FieldLabel>
       )}
       <Input
         aria-label={label}

@@ -23,6 +23,7 @@ export function Heading({ title, eyebrow, subtitle, center }: Props) {
         )}
         <Text
           role="heading"
+          aria-level={1}
           variant={title.length > LONG_TITLE ? 'heading' : 'title'}
           center={center}
         >

@@ -14,8 +14,8 @@ export interface ListRowProps {
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
-  /** Cuts the title and subtitle at this many lines each. */
-  lines?: number;
+  titleLines?: number;
+  subtitleLines?: number;
   icon?: LucideIcon;
   /** The icon's colour. Danger colours the title too. */
   tone?: Tone;
@@ -36,7 +36,8 @@ export function ListRow({
   title,
   titleVariant = 'strong',
   subtitle,
-  lines,
+  titleLines,
+  subtitleLines,
   icon,
   tone,
   leading,
@@ -54,12 +55,12 @@ export function ListRow({
         <Text
           variant={titleVariant}
           tone={tone === 'danger' ? tone : 'default'}
-          numberOfLines={lines}
+          numberOfLines={titleLines}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" tone="muted" numberOfLines={lines}>
+          <Text variant="small" tone="muted" numberOfLines={subtitleLines}>
             {subtitle}
           </Text>
         )}
@@ -71,7 +72,7 @@ export function ListRow({
   );
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm">
       {press.onPress ? (
         <Touchable style={styles.main} {...press}>
           {content}
@@ -85,7 +86,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch' },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { useLargeText } from '../../utils';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -32,8 +33,8 @@ export function OptionCard({
   tile,
   ...rest
 }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const layout = tile ? [styles.tile, fontScale > 1.2 && styles.wideTile] : styles.line;
+  const largeText = useLargeText();
+  const layout = tile ? [styles.tile, largeText && styles.wideTile] : styles.line;
 
   return (
     <Touchable

@@ -13,6 +13,9 @@ import { useRefreshControl } from './useRefreshControl';
 /** The next page is asked for this many screens before the end. */
 const SCREENS_AHEAD = 3;
 
+/** A list too short to scroll may never report its end. */
+const SCREENFUL = 15;
+
 const closeTheGap = LinearTransition.duration(motion.settle);
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }, unknown>>;
@@ -80,7 +83,7 @@ export function PagedList<Item>({
   }, [data, filter, keyOf]);
 
   // The list reports its end only once, so the wish is kept until a refetch under way is over.
-  const wantsMore = hasNextPage && (nearEnd || items.length === 0);
+  const wantsMore = hasNextPage && (nearEnd || items.length < SCREENFUL);
   const canFetch = query.fetchStatus === 'idle' && !query.isError;
 
   useEffect(() => {

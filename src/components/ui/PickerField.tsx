@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { ErrorText } from './ErrorText';
+import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -24,9 +25,7 @@ export function PickerField({ label, value, placeholder, icon, error, onPress }:
 
   return (
     <Stack gap="sm">
-      <Text variant="caps" tone="muted" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       <Touchable
         aria-label={`${label}: ${shown}`}
         style={[styles.box, Boolean(error) && styles.invalid]}

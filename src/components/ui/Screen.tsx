@@ -98,7 +98,7 @@ export function Screen({
   const foot = footer && (
     <Stack
       gap="sm"
-      style={[styles.block, styles.footer]}
+      style={[styles.margins, styles.footer]}
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}
@@ -149,5 +149,5 @@ const styles = StyleSheet.create({
   margins: { paddingHorizontal: spacing.page },
   block: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   body: { paddingBottom: spacing.xxl },
-  footer: { paddingTop: spacing.sm, backgroundColor: colors.page },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.lg, backgroundColor: colors.page },
 });

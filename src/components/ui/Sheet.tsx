@@ -13,47 +13,28 @@ import { Text } from './Text';
 import { ToastOutlet } from './ToastProvider';
 import { useSheetPresence } from './useSheetPresence';
 
-interface ContentProps {
+interface Props {
   open: boolean;
   title: string;
   subtitle?: string;
   /** Without it the sheet cannot be dismissed, and only its own buttons lead on. */
   onClose?: () => void;
+  /** Called once the sheet has left the screen: the moment to open a picker or a share sheet. */
+  onClosed?: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
-interface Props extends ContentProps {
-  /** Called once the sheet has left the screen: the moment to open a picker or a share sheet. */
-  onClosed?: () => void;
-}
-
-function Content({ title, subtitle, onClose, children }: ContentProps) {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <Stack gap="xs">
-        <Row style={styles.head}>
-          <Text role="heading" variant="heading" flex>
-            {title}
-          </Text>
-          {onClose && (
-            <IconButton icon={X} label={t('common.close')} tone="soft" onPress={onClose} />
-          )}
-        </Row>
-        {Boolean(subtitle) && <Text tone="soft">{subtitle}</Text>}
-      </Stack>
-      {children}
-    </>
-  );
-}
-
-/** Keeps its last words while it slides away, though its owner has already cleared them. */
-const HeldContent = memo(Content, (_, next) => !next.open);
+/** Keeps the sheet's last words while it slides away, though its owner has already cleared them. */
+const Held = memo<Pick<Props, 'open' | 'children'>>(
+  ({ children }) => children,
+  (_, next) => !next.open,
+);
 
 /** In a native modal, which holds screen readers' focus, takes Android's back and keeps contexts. */
-export function Sheet({ onClosed, ...content }: Props) {
-  const { open, title, onClose } = content;
+export function Sheet({ open, title, subtitle, onClose, onClosed, footer, children }: Props) {
+  const { t } = useTranslation();
   const present = useSheetPresence(open);
   const wasPresent = useRef(false);
   const reportClosed = useEffectEvent(() => onClosed?.());
@@ -65,6 +46,18 @@ export function Sheet({ onClosed, ...content }: Props) {
 
   if (!present) return null;
 
+  const head = (
+    <Stack gap="xs">
+      <Row style={styles.head}>
+        <Text role="heading" aria-level={1} variant="heading" flex>
+          {title}
+        </Text>
+        {onClose && <IconButton icon={X} label={t('common.close')} tone="soft" onPress={onClose} />}
+      </Row>
+      {Boolean(subtitle) && <Text tone="soft">{subtitle}</Text>}
+    </Stack>
+  );
+
   return (
     <Modal
       transparent
@@ -75,8 +68,15 @@ export function Sheet({ onClosed, ...content }: Props) {
     >
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SheetPanel open={open} onDismiss={onClose}>
-            <HeldContent {...content} />
+          <SheetPanel
+            open={open}
+            footer={footer && <Held open={open}>{footer}</Held>}
+            onDismiss={onClose}
+          >
+            <Held open={open}>
+              {head}
+              {children}
+            </Held>
           </SheetPanel>
         </KeyboardAvoidingView>
         {open && <ToastOutlet edge="top" />}

@@ -1,17 +1,25 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, spacing } from '../../theme';
 
+/** Left above the tallest sheet, for a toast and for a tap that dismisses. */
+const HEADROOM = 68;
+
+const FooterContext = createContext<ReactNode>(null);
+
 interface Props {
   open: boolean;
   /** Absent while the sheet may not be dismissed. */
   onDismiss?: () => void;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -28,55 +36,74 @@ function Handle() {
   );
 }
 
+function Footer(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
 /** The moving parts of a sheet: the panel that springs up and the scrim that fades with it. */
-export function SheetPanel({ open, onDismiss, children }: Props) {
+export function SheetPanel({ open, onDismiss, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const panel = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
 
   useEffect(() => {
-    if (open) return;
-
-    const leaving = panel.current;
-    leaving?.close({ duration: motion.quick });
-
-    // Opened again before it had gone.
-    return () => leaving?.expand();
+    if (open) panel.current?.expand();
+    else panel.current?.close({ duration: motion.quick });
   }, [open]);
 
+  const paddingBottom = insets.bottom + spacing.lg;
+  const pinned = (
+    <View
+      style={[styles.footer, { paddingBottom }]}
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
+  // The stage takes the first focus: a control that took it would be scrolled to while off screen.
   return (
-    <View style={[styles.stage, !open && styles.leaving]}>
+    <View tabIndex={-1} style={[styles.stage, !open && styles.leaving]}>
       <Animated.View
         style={[styles.scrim, fade]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onDismiss?.()}
       />
-      <BottomSheet
-        ref={panel}
-        accessible={false}
-        accessibilityLabel={null}
-        accessibilityRole={null}
-        animatedIndex={index}
-        animationConfigs={motion.spring}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        enablePanDownToClose={Boolean(onDismiss)}
-        topInset={insets.top + spacing.xxl}
-        onClose={open ? onDismiss : undefined}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <FooterContext value={pinned}>
+        <BottomSheet
+          ref={panel}
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          animatedIndex={index}
+          animationConfigs={motion.spring}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          footerComponent={footer ? Footer : undefined}
+          enablePanDownToClose={Boolean(onDismiss)}
+          topInset={insets.top + HEADROOM}
+          onClose={open ? onDismiss : undefined}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: footer ? footerHeight + spacing.sm : paddingBottom },
+              ]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   leaving: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   background: {
@@ -91,5 +118,11 @@ const styles = StyleSheet.create({
   },
   grip: { alignItems: 'center', paddingVertical: 10 },
   handle: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.faint },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    backgroundColor: colors.sheet,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.page },
 });

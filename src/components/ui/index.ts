@@ -3,6 +3,7 @@ export { Avatar } from './Avatar';
 export { AvatarStack } from './AvatarStack';
 export { Badge } from './Badge';
 export { Button, type Action } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Callout } from './Callout';
 export { Card } from './Card';
 export { Chip } from './Chip';

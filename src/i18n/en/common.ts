@@ -31,7 +31,7 @@ export const common = {
   },
   offline: {
     label: 'Offline',
-    banner: 'Showing what was saved on this phone',
+    banner: 'Showing your last update',
     nextPage: 'The rest loads when you reconnect',
     title: 'No connection',
     body: 'This will load by itself as soon as you’re back online.',
