@@ -1,7 +1,7 @@
 import { createApi, type Api } from './api';
 import { createCredentials, type Credentials } from './credentials';
 import type { Device } from './device';
-import { createHttpTransport } from './http';
+import { createHttpTransport, type Transport } from './http';
 import { createInbox } from './inbox';
 import { createLive, type Live } from './live';
 import type { PushGateway } from './push';
@@ -18,18 +18,27 @@ export interface Services extends Device {
   watchList: WatchList;
 }
 
+export function assembleServices(
+  device: Device,
+  transport: Transport,
+  liveFor: (online: Reachability) => Live,
+): Services {
+  const credentials = createCredentials(device, transport);
+  const online = createReachability(device.connectivity, transport);
+  const api = createApi(transport, credentials, online);
+  const live = liveFor(online);
+  const push = createInbox(api, credentials, device.notifier);
+
+  return { ...device, api, credentials, live, online, push, watchList: createWatchList(live) };
+}
+
 interface Options {
   apiUrl: string;
   device: Device;
 }
 
 export function createServices({ apiUrl, device }: Options): Services {
-  const transport = createHttpTransport(apiUrl);
-  const credentials = createCredentials(device, transport);
-  const online = createReachability(device.connectivity, transport);
-  const api = createApi(transport, credentials, online);
-  const live = createLive(apiUrl, online);
-  const push = createInbox(api, credentials, device.notifier);
-
-  return { ...device, api, credentials, live, online, push, watchList: createWatchList(live) };
+  return assembleServices(device, createHttpTransport(apiUrl), online =>
+    createLive(apiUrl, online),
+  );
 }

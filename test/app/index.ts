@@ -1,0 +1,4 @@
+export * from './builders';
+export { createFakeDevice } from './fakeDevice';
+export { refusal } from './fakeServer';
+export { renderApp, renderPart } from './renderApp';
