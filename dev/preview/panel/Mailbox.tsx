@@ -34,7 +34,8 @@ export function Mailbox() {
             key={id}
             title={to}
             subtitle={subject}
-            lines={1}
+            titleLines={1}
+            subtitleLines={1}
             actions={
               code && (
                 <Chip
