@@ -323,6 +323,7 @@ CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> stateme
 CREATE INDEX "reports_photo" ON "reports" USING btree ("photo_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_a_conversation" ON "notifications" USING btree ("member_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_session" ON "notifications" USING btree ("session_id") WHERE session_id is not null;--> statement-breakpoint
 CREATE INDEX "notifications_to_mail" ON "notifications" USING btree ("member_id") WHERE mail_pending;--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "pack_links_b" ON "pack_links" USING btree ("member_b","member_a");--> statement-breakpoint

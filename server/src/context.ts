@@ -39,6 +39,11 @@ export interface Context {
   afterCommit(task: (context: Context) => unknown): void;
 }
 
+/** A context with a caller who is known only by their network address. */
+export interface Visit extends Context {
+  ip: string;
+}
+
 /** A context with a signed-in caller. */
 export interface Call<Viewer extends Account = Member> extends Context {
   viewer: Viewer;

@@ -10,8 +10,7 @@ export const MOST_WATCHED = 200;
 
 const progress = z.object({ conversationId: id, seq });
 
-/** What the app may emit. */
-export const clientEvents = {
+const inputs = {
   'message:send': z.object({ id, conversationId: id, body: messageBody }),
   'message:delivered': progress,
   'message:read': progress,
@@ -19,8 +18,12 @@ export const clientEvents = {
   watch: z.object({ ids: z.array(id).max(MOST_WATCHED) }),
 };
 
-export type ClientEvent = keyof typeof clientEvents;
-export type EventInput<Name extends ClientEvent> = z.output<(typeof clientEvents)[Name]>;
+export type ClientEvent = keyof typeof inputs;
+export type EventInput<Name extends ClientEvent> = z.output<(typeof inputs)[Name]>;
+
+/** What the app may emit. */
+export const clientEvents: { [Name in ClientEvent]: z.ZodType<EventInput<Name>> } = inputs;
+
 export type EventResult<Name extends ClientEvent> = Name extends 'message:send'
   ? { message: Message }
   : object;

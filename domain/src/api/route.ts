@@ -23,6 +23,21 @@ export interface Route {
 
 export type RouteTable = Record<string, Route>;
 
+/** Splits a flat input into a route's address and its query or body. */
+export function addressCall({ method, path }: Route, input: object) {
+  const fields = new Map<string, unknown>(Object.entries(input));
+
+  const url = path.replace(/:(\w+)/g, (_match, field: string) => {
+    const value = String(fields.get(field));
+    fields.delete(field);
+
+    return encodeURIComponent(value);
+  });
+
+  const rest = Object.fromEntries(fields);
+  return method === 'GET' || method === 'DELETE' ? { method, url, params: rest } : { method, url, data: rest };
+}
+
 export const noInput = z.object({});
 export const noContent = z.void();
 

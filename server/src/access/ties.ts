@@ -3,6 +3,7 @@ import {
   blocks,
   checkIns,
   favoriteGyms,
+  gyms,
   members,
   packLinks,
   packRequests,
@@ -64,7 +65,8 @@ export const sharesConversation = sql`exists (
     select ${participants.conversationId} from ${participants} where ${participants.memberId} = ${VIEWER}))`;
 
 export const viewerFavoriteIds = sql`array(
-  select ${favoriteGyms.gymId} from ${favoriteGyms} where ${favoriteGyms.memberId} = ${VIEWER})`;
+  select ${gyms.id} from ${favoriteGyms} join ${gyms} on ${gyms.id} = ${favoriteGyms.gymId}
+  where ${favoriteGyms.memberId} = ${VIEWER} and not ${gyms.hidden})`;
 
 export const sharesFavorite = sql`${viewerFavoriteIds} && array(
   select ${favoriteGyms.gymId} from ${favoriteGyms} where ${favoriteGyms.memberId} = ${members.id})`;

@@ -59,5 +59,9 @@ export const isNamedAtGym = sql`(${isPackmate} or ${trainsBesideViewer})`;
 /** Whom the viewer may ask without a code. */
 export const mayBeAsked = sql`(${mayBeAskedByCode} and ${isOpenToEveryone} and (${isDiscoverable} or ${trainsBesideViewer}))`;
 
+/** Whom the viewer may block or report. Hiding, or blocking first, must not put anyone out of reach. */
+export const isKnown = sql`(not ${isViewer}
+  and (${showsCard} or ${isBlockedByViewer} or ${hasEverAsked} or ${sharesConversation}))`;
+
 /** Every reason for not seeing someone looks the same from outside. */
 export const profileUnavailable = () => new Refusal('not_found', "This profile isn't available.");

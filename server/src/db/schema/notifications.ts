@@ -26,6 +26,9 @@ export const notifications = pgTable(
   table => [
     uniqueIndex('notifications_one_a_conversation').on(table.memberId, table.conversationId),
     index('notifications_actor').on(table.actorId),
+    index('notifications_session')
+      .on(table.sessionId)
+      .where(sql`session_id is not null`),
     index('notifications_to_mail')
       .on(table.memberId)
       .where(sql`mail_pending`),

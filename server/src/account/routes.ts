@@ -1,0 +1,3 @@
+export { deleteMe } from './deletion';
+export { exportMyData } from './export';
+export { getSupport } from './support';

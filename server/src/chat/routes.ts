@@ -1,0 +1,2 @@
+export { getConversation, listConversations } from './conversations';
+export { listMessages } from './history';

@@ -1,0 +1,1 @@
+export { getBadges, getHome } from './home';

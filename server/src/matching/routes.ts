@@ -1,0 +1,3 @@
+export { discover } from './discover';
+export { getMember } from './memberProfile';
+export { listSkips, skip, unskip } from './skips';

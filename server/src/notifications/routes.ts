@@ -1,0 +1,2 @@
+export { registerDevice, unregisterDevice } from './devices';
+export { listNotifications, markNotificationsSeen } from './inbox';
