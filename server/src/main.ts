@@ -15,8 +15,8 @@ async function main() {
   await migrate(db);
 
   const http = createHttpServer((request, response) => {
- server.app(request, response);
-});
+    server.app(request, response);
+  });
   const mailer = smtpMailer(settings.smtpUrl, settings.mailFrom);
   const server = createServer({ http, db, mailer, clock: () => new Date(), log, settings });
   const jobs = await startJobs(server);

@@ -35,7 +35,9 @@ export function addressCall({ method, path }: Route, input: object) {
   });
 
   const rest = Object.fromEntries(fields);
-  return method === 'GET' || method === 'DELETE' ? { method, url, params: rest } : { method, url, data: rest };
+  return method === 'GET' || method === 'DELETE'
+    ? { method, url, params: rest }
+    : { method, url, data: rest };
 }
 
 export const noInput = z.object({});

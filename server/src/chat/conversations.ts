@@ -6,7 +6,7 @@ import { sight, VIEWER } from '../access/sight';
 import { isViewer } from '../access/ties';
 import { isHeard } from '../access/visibility';
 import type { Call } from '../context';
-import type { Db } from '../db/connect';
+import { NAMING, type Db } from '../db/connect';
 import { before, latestFirst, toPage } from '../db/paging';
 import { param, prepared } from '../db/queries';
 import { conversations, members, messages, participants, sessions } from '../db/schema';
@@ -25,7 +25,7 @@ const heardIds = sql`heard.ids`;
 
 const isHeardMessage = sql`${messages.conversationId} = ${conversations.id} and ${messages.senderId} = any(${heardIds})`;
 
-const latest = new QueryBuilder()
+const latest = new QueryBuilder(NAMING)
   .select()
   .from(messages)
   .where(isHeardMessage)

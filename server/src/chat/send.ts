@@ -62,12 +62,14 @@ async function tryToStore(call: Call, draft: Draft) {
 /** Nothing was stored: either this is a retry of a message that was, or it is refused. */
 async function findEarlierCopy(call: Call, { id, conversationId }: Draft) {
   const [earlier] = await selectMessages(call.db, eq(messages.id, id));
-  if (earlier?.senderId === call.viewer.id && earlier.conversationId === conversationId)
+  if (earlier?.senderId === call.viewer.id && earlier.conversationId === conversationId) {
     return earlier;
+  }
 
   const { readOnly } = await requireReadable(call, conversationId);
-  if (readOnly)
+  if (readOnly) {
     throw new Refusal('read_only', 'You’re no longer packmates, so this chat is read-only.');
+  }
   throw new Refusal('conflict', 'That message couldn’t be sent.');
 }
 

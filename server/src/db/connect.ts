@@ -3,6 +3,8 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+export const NAMING = { casing: 'snake_case' } as const;
+
 export type Database = ReturnType<typeof connect>;
 
 /** The database, or a transaction on it. */
@@ -21,5 +23,5 @@ export function connect(url: string, log: Logger) {
   pool.on('error', onLost);
   pool.on('connect', client => client.on('error', onLost));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, ...NAMING });
 }

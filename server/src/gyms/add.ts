@@ -38,12 +38,14 @@ export async function findDuplicate({ db }: Context, gym: NewGym) {
 async function refuseDuplicate(tx: Call, gym: NewGym) {
   const existing = await findDuplicate(tx, gym);
 
-  if (existing?.hidden)
+  if (existing?.hidden) {
     throw new Refusal('conflict', 'Moderators removed this gym, so it can’t be added again.');
-  if (existing)
+  }
+  if (existing) {
     throw new Refusal('duplicate_gym', `${existing.name} is already listed here.`, {
       gymId: existing.id,
     });
+  }
 }
 
 async function refusePastDailyLimit({ db, viewer, now }: Call) {
@@ -55,8 +57,9 @@ async function refusePastDailyLimit({ db, viewer, now }: Call) {
     .orderBy(asc(gyms.createdAt));
 
   const blocking = recent.at(-addedPerDay);
-  if (blocking)
+  if (blocking) {
     throw tooOften(`You can add ${addedPerDay} gyms a day.`, now, daysAfter(blocking.createdAt, 1));
+  }
 }
 
 export async function addGym(call: Call, gym: NewGym) {

@@ -26,8 +26,9 @@ function refuseFromAfar(gym: Position & { name: string }, fix: Parsed<'checkIn'>
   const metres = metresBetween(fix, gym);
   const verdict = judgeCheckIn(metres, fix.accuracyM);
 
-  if (verdict === 'vague')
+  if (verdict === 'vague') {
     throw new Refusal('vague_position', "We can't place you. Try near the entrance.");
+  }
   if (verdict === 'far') {
     const rule = `Check in when you’re within ${LIMITS.checkIn.radiusM} m.`;
     throw new Refusal('too_far', `You’re ${spokenDistance(metres)} from ${gym.name}. ${rule}`);

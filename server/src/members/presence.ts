@@ -27,8 +27,9 @@ export async function noteCheckIn(call: Call, gym: Position) {
   const { viewer } = call;
   const cell = viewer.shareCheckins ? cellAt(gym) : viewer.cell;
 
-  if (cell !== viewer.cell || !viewer.hasCheckedIn)
+  if (cell !== viewer.cell || !viewer.hasCheckedIn) {
     await record(call, { cell, hasCheckedIn: true });
+  }
 }
 
 export async function eraseIdleCells({ db, now }: Context) {

@@ -42,23 +42,26 @@ async function actOnMember(tx: Call, targetId: string, { action, reason }: Decis
 
   const [target] = await lockMembers(tx, [targetId]);
   if (!target) throw profileUnavailable();
-  if (target.status === 'deleted')
+  if (target.status === 'deleted') {
     throw new Refusal('conflict', 'This member has deleted their account.');
+  }
 
   await sanction(tx, target, reason);
 }
 
 function actOnGym(tx: Call, gymId: string, { action }: Decision) {
-  if (action !== 'hide_gym' && action !== 'unhide_gym')
+  if (action !== 'hide_gym' && action !== 'unhide_gym') {
     throw invalidField('action', 'That action is for members, not gyms.');
+  }
 
   return setGymHidden(tx, gymId, action === 'hide_gym');
 }
 
 async function decide(tx: Call, decision: Decision) {
   const { action, targetId, gymId } = decision;
-  if (targetId === tx.viewer.id)
+  if (targetId === tx.viewer.id) {
     throw new Refusal('not_allowed', 'Another moderator has to decide anything about you.');
+  }
 
   if (action !== 'dismiss') {
     if (targetId) await actOnMember(tx, targetId, decision);
@@ -85,8 +88,9 @@ export function resolveReport(
 
     const report = locked.find(row => row.id === id);
     if (!report) throw new Refusal('not_found', 'There is no such report.');
-    if (report.status !== 'open')
+    if (report.status !== 'open') {
       throw new Refusal('conflict', 'This report has already been decided.');
+    }
 
     const { targetId, gymId } = report;
     await decide(tx, { action, reason, targetId, gymId });

@@ -53,8 +53,9 @@ export function declineRequest(call: Call, { id }: Parsed<'declineRequest'>) {
 
 export function cancelRequest(call: Call, { id }: Parsed<'cancelRequest'>) {
   return withRequest(call, id, 'fromId', async (tx, request) => {
-    if (request.status === 'accepted')
+    if (request.status === 'accepted') {
       throw new Refusal('conflict', 'That request has already been accepted.');
+    }
 
     // A declined request answers as a cancelled one does, so that nothing reveals the decline.
     return request.status === 'pending'

@@ -55,12 +55,13 @@ export async function accept(tx: Call, request: Request, mutual: boolean) {
 
 async function open(tx: Call, toId: string, byCode: boolean) {
   const { nextRequestAt } = await requestAllowance(tx);
-  if (nextRequestAt)
+  if (nextRequestAt) {
     throw tooOften(
       `You can send ${LIMITS.pack.requestsPerDay} requests a day.`,
       tx.now,
       nextRequestAt,
     );
+  }
 
   const fromId = tx.viewer.id;
   const request = only(
