@@ -23,7 +23,7 @@ export function EmptyState({ icon, tone, title, body, action, secondaryAction, c
     <Stack gap="xl" justify="center" style={styles.state}>
       <Illustration icon={icon} tone={tone} />
       <Stack gap="sm" style={styles.column}>
-        <Text role="heading" aria-level={2} variant="heading" center>
+        <Text role="heading" aria-level={1} variant="heading" center>
           {title}
         </Text>
         {Boolean(body) && (

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconLine } from './IconLine';
 
 interface Props {
@@ -8,10 +9,14 @@ interface Props {
 
 /** Why something was refused, announced as it appears. Draws nothing without a message. */
 export function ErrorText({ message }: Props) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
 
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert" accessible>
       <IconLine icon={CircleAlert} iconTone="danger" tone="danger" small>
         {message}
       </IconLine>
