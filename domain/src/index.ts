@@ -20,5 +20,6 @@ export * from './rules/age';
 export * from './rules/distance';
 export * from './rules/grid';
 export * from './rules/relation';
+export * from './rules/schedule';
 export * from './rules/score';
 export * from './training';
