@@ -19,6 +19,7 @@ export * from './limits';
 export * from './rules/age';
 export * from './rules/distance';
 export * from './rules/grid';
+export * from './rules/levelQuiz';
 export * from './rules/relation';
 export * from './rules/schedule';
 export * from './rules/score';

@@ -1,3 +1,3 @@
 export { useForeground } from './foreground';
-export { useMember, type Member } from './member';
+export { useAccount, useMember, type Member } from './member';
 export { useOnline, useServices, useSignal } from './services';

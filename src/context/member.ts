@@ -13,11 +13,19 @@ export function isOnboarded(me: Me): me is Member {
   return me.onboardingStep >= ONBOARDED;
 }
 
-export const MemberContext = createContext<Member | null>(null);
+export const MemberContext = createContext<Me | null>(null);
+
+/** Whoever is signed in, onboarded or not. */
+export function useAccount(): Me {
+  const me = useContext(MemberContext);
+  if (!me) throw new Error('Nobody is signed in.');
+
+  return me;
+}
 
 export function useMember(): Member {
-  const member = useContext(MemberContext);
-  if (!member) throw new Error('There is a member only once onboarding is finished.');
+  const me = useAccount();
+  if (!isOnboarded(me)) throw new Error('There is a member only once onboarding is finished.');
 
-  return member;
+  return me;
 }

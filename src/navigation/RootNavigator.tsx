@@ -1,10 +1,10 @@
-import { useServices, useSignal } from '../context';
+import { useAccount, useMember, useServices, useSignal } from '../context';
 import { isOnboarded, MemberContext } from '../context/member';
 import { useMe } from '../queries/me';
 import { LaunchScreen } from '../screens/shell/LaunchScreen';
 import { AlwaysOn } from './AlwaysOn';
 import { adminScreens } from './areas/admin';
-import { authScreens, onboardingScreens } from './areas/auth';
+import { authScreens, ONBOARDING_STEPS, onboardingScreens } from './areas/auth';
 import { chatScreens } from './areas/chat';
 import { guideScreens } from './areas/guide';
 import { gymsScreens } from './areas/gyms';
@@ -18,23 +18,25 @@ import { Tabs } from './Tabs';
 
 const screenOptions = { headerShown: false };
 
-function SignedInNavigator() {
-  const query = useMe();
-  const me = query.data;
-
-  if (!me) return <LaunchScreen query={query} />;
-
-  if (!isOnboarded(me)) {
-    return (
-      <RootStack.Navigator screenOptions={screenOptions}>
-        {onboardingScreens}
-        {policyScreens}
-      </RootStack.Navigator>
-    );
-  }
+function OnboardingNavigator() {
+  const { onboardingStep } = useAccount();
 
   return (
-    <MemberContext value={me}>
+    <RootStack.Navigator
+      initialRouteName={ONBOARDING_STEPS[onboardingStep]}
+      screenOptions={screenOptions}
+    >
+      {onboardingScreens}
+      {policyScreens}
+    </RootStack.Navigator>
+  );
+}
+
+function MemberNavigator() {
+  const { role } = useMember();
+
+  return (
+    <>
       <RootStack.Navigator screenOptions={screenOptions}>
         <RootStack.Screen name="Tabs" component={Tabs} />
         {matchingScreens}
@@ -46,9 +48,22 @@ function SignedInNavigator() {
         {profileScreens}
         {safetyScreens}
         {policyScreens}
-        {me.role === 'moderator' && adminScreens}
+        {role === 'moderator' && adminScreens}
       </RootStack.Navigator>
       <AlwaysOn />
+    </>
+  );
+}
+
+function SignedInNavigator() {
+  const query = useMe();
+  const me = query.data;
+
+  if (!me) return <LaunchScreen query={query} />;
+
+  return (
+    <MemberContext value={me}>
+      {isOnboarded(me) ? <MemberNavigator /> : <OnboardingNavigator />}
     </MemberContext>
   );
 }

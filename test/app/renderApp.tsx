@@ -50,7 +50,7 @@ async function launch(root, options) {
     device.notifier.clear.mockClear();
   }
 
-  const { unmount } = render(
+  const { findByLabelText, findByRole, unmount } = render(
     <AppProviders services={services}>
       <NavigationContainer ref={navigation} initialState={screen && stateShowing(screen, params)}>
         {root}
@@ -66,6 +66,10 @@ async function launch(root, options) {
     act(() => device.connectivity.set(online));
   }
 
+  const user = userEvent.setup();
+  const tap = async (name, role = 'button') => user.press(await findByRole(role, { name }));
+  const fill = async (label, text) => user.paste(await findByLabelText(label), text);
+
   return {
     device,
     me,
@@ -73,7 +77,9 @@ async function launch(root, options) {
     server,
     services,
     socket,
-    user: userEvent.setup(),
+    user,
+    fill,
+    tap,
     setForeground,
     setOnline,
     unmount,

@@ -39,7 +39,7 @@ test('the socket closes in the background, and the app catches up on returning',
 test('no socket opens before onboarding is finished', async () => {
   const { navigation, services } = await renderApp({ me: aMe({ onboardingStep: 1 }) });
 
-  expect(navigation.getCurrentRoute().name).toBe('Onboarding');
+  expect(navigation.getCurrentRoute().name).toBe('TrainingStep');
   expect(services.live.connected.get()).toBe(false);
 });
 

@@ -1,7 +1,8 @@
-import { DAY, type RouteName } from '@liftkin/domain';
+import { DAY, ONBOARDED, type RouteName } from '@liftkin/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
 import type { KeyValueStore } from '../../services/device';
 import { MEMBER_KEYS } from '../../services/memberStorage';
 import { isPaged } from './keys';
@@ -73,14 +74,20 @@ function serialize({ clientState, ...stamp }: PersistedClient) {
   return JSON.stringify({ ...stamp, clientState: { queries, mutations: [] } });
 }
 
+/** Onboarding resumes from the server's step: a saved profile could be a step behind it. */
+const midOnboarding = z.object({ onboardingStep: z.number().lt(ONBOARDED) });
+
+function isWorthSaving({ queryKey, state: { data } }: Pick<SavedQuery, 'queryKey' | 'state'>) {
+  return (
+    data !== undefined && isOneOf(SAVED_ROUTES, queryKey) && !midOnboarding.safeParse(data).success
+  );
+}
+
 export function persistenceIn(storage: KeyValueStore) {
   return {
     persister: createAsyncStoragePersister({ storage, key: MEMBER_KEYS.cache, serialize }),
     buster: SHAPE_VERSION,
     maxAge: 30 * DAY,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }: Pick<SavedQuery, 'queryKey' | 'state'>) =>
-        state.data !== undefined && isOneOf(SAVED_ROUTES, queryKey),
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
   };
 }

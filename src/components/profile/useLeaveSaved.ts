@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../context';
+import { useToast } from '../ui';
+
+/** Gives a function that confirms a save and closes the screen. */
+export function useLeaveSaved(message: string) {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const toast = useToast();
+
+  return () => {
+    haptics.success();
+    toast.show(message);
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

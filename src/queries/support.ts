@@ -1,0 +1,5 @@
+import { useRouteQuery } from './core';
+
+export function useSupportEmail() {
+  return useRouteQuery('getSupport', {}).data?.email;
+}

@@ -1,8 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui';
-
-export function OnboardingScreen() {
-  const { t } = useTranslation();
-
-  return <Screen title={t('common.appName')} />;
-}

@@ -1,0 +1,35 @@
+import { parseISO } from 'date-fns/parseISO';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../components/auth/SubmitButton';
+import { ProfileFields } from '../../components/profile/ProfileFields';
+import { useLeaveSaved } from '../../components/profile/useLeaveSaved';
+import { draftOf, useProfileForm } from '../../components/profile/useProfileForm';
+import { IconLine, OfflineBanner, Screen } from '../../components/ui';
+import { useMember, useOnline } from '../../context';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
+import { formatDate } from '../../utils';
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const online = useOnline();
+  const leave = useLeaveSaved(t('profile.saved'));
+  const form = useProfileForm(draftOf(member), leave);
+
+  return (
+    <Screen
+      back
+      gap="lg"
+      title={t('profile.edit')}
+      banner={!online && <OfflineBanner detail={t('profile.form.offline')} />}
+      footer={<SubmitButton long form={form} label={t('common.save')} />}
+    >
+      <ProfileFields form={form} />
+      <IconLine small icon={Lock} iconTone="muted" tone="muted">
+        {t('profile.bornOn', { date: formatDate(parseISO(member.birthDate)) })}
+      </IconLine>
+      <DiscardGuard form={form} />
+    </Screen>
+  );
+}
