@@ -25,12 +25,15 @@ export function createStore(storage: KeyValueStore, crashReports: CrashReports) 
     version: VERSION,
     storage: {
       ...storage,
-      setItem: (key: string, value: string) => (lastWrite = storage.setItem(key, value)),
+      setItem(key: string, value: string) {
+        lastWrite = storage.setItem(key, value);
+
+        return lastWrite.catch(crashReports.capture);
+      },
     },
     stateReconciler: autoMergeLevel2,
     // Any other value gives up on a slow read, and overwrites the queue with an empty one.
     timeout: 0,
-    writeFailHandler: crashReports.capture,
   };
 
   const store = configureStore({

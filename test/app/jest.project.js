@@ -1,7 +1,6 @@
 const UNCOMPILED = [
   '(@|lucide-)?react-native',
   '@?expo',
-  '@gorhom',
   '@notifee',
   '@react-navigation',
   '@reduxjs',
@@ -16,7 +15,6 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   clearMocks: true,
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

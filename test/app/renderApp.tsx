@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { act, render, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { AppProviders } from '../../src/context/AppProviders';
 import { MemberContext } from '../../src/context/member';
@@ -68,7 +68,7 @@ async function launch(root, options) {
 
   const user = userEvent.setup();
   const tap = async (name, role = 'button') => user.press(await findByRole(role, { name }));
-  const fill = async (label, text) => user.paste(await findByLabelText(label), text);
+  const fill = async (label, text) => fireEvent.changeText(await findByLabelText(label), text);
 
   return {
     device,

@@ -4,6 +4,7 @@ import { format } from 'node:util';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+jest.mock('@gorhom/bottom-sheet', () => require('./stillBottomSheet'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

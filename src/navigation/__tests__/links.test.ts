@@ -1,7 +1,7 @@
 import { actionForLink, linkTo } from '../links';
 
 test.each([
-  [linkTo.activity(), 'Activity', undefined],
+  [linkTo.activity(), 'Activity', {}],
   [linkTo.conversation('c-1'), 'Conversation', { conversationId: 'c-1' }],
   [linkTo.member('m-1'), 'MemberProfile', { memberId: 'm-1' }],
   [linkTo.session('s-1'), 'SessionDetail', { sessionId: 's-1' }],
