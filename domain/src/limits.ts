@@ -24,6 +24,7 @@ export const LIMITS = {
   session: { daysAhead: 60, invitees: 10, reminderMinutes: 60 },
   sessionMinutes: { min: 15, max: 240 },
   sessionFocus: { max: 40 },
+  keptDays: { activity: 30, reports: 365 },
   reportNote: { max: 500 },
   decisionReason: { min: 1, max: 500 },
 } as const;

@@ -1,6 +1,5 @@
 import { ChatSync } from '../components/chat/ChatSync';
 import { Notifications } from '../components/notifications/Notifications';
-import { NewLinkWatcher } from '../components/packs/NewLinkWatcher';
 import { WarningSheet } from '../components/safety/WarningSheet';
 import { useLiveUpdates } from '../queries/core';
 import { useIncomingLinks } from './hooks';
@@ -13,7 +12,6 @@ export function AlwaysOn() {
   return (
     <>
       <ChatSync />
-      <NewLinkWatcher />
       <Notifications />
       <WarningSheet />
     </>

@@ -38,3 +38,9 @@ export function useIncomingLinks() {
     openLink(link.url);
   }, [link, openLink]);
 }
+
+export function useOpenProfile() {
+  const navigation = useNavigation();
+
+  return ({ id }: { id: string }) => navigation.navigate('MemberProfile', { memberId: id });
+}

@@ -1,7 +1,9 @@
 import {
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
+  type NavigationState,
 } from '@react-navigation/native';
 import type { RootParams } from './types';
 
@@ -13,6 +15,7 @@ const paths: LinkingOptions<RootParams>['config'] = {
     Activity: 'activity',
     Conversation: 'conversation/:conversationId',
     MemberProfile: 'member/:memberId',
+    NewLink: 'packmate/:memberId',
     PackCode: 'code/:code',
     SessionDetail: 'session/:sessionId',
   },
@@ -24,6 +27,7 @@ export const linkTo = {
   incomingRequests: () => `${SCHEME}pack/incoming`,
   member: (id: string) => `${SCHEME}member/${id}`,
   packCode: (code: string) => `${SCHEME}code/${code}`,
+  packmate: (id: string) => `${SCHEME}packmate/${id}`,
   session: (id: string) => `${SCHEME}session/${id}`,
 };
 
@@ -37,3 +41,6 @@ export function actionForLink(url: string) {
 
   return state && getActionFromState(state);
 }
+
+/** The link that leads to the screen on top. */
+export const linkOf = (state: NavigationState) => SCHEME + getPathFromState(state, paths).slice(1);

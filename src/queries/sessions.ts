@@ -1,9 +1,16 @@
 import { isOver, MINUTE, sessionStage, type Reply, type Session } from '@liftkin/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMember, useServices } from '../context';
 import { fetchUpcomingSessions } from '../services/upcomingSessions';
 import { useNow } from '../utils';
-import { routeKey, usePagedQuery, useRouteMutation, useRouteQuery, type Cache } from './core';
+import {
+  itemsOf,
+  pagedKey,
+  usePagedQuery,
+  useRouteMutation,
+  useRouteQuery,
+  type Cache,
+} from './core';
 
 const CHANGES = ['sessions', 'chats', 'notifications'] as const;
 
@@ -11,9 +18,11 @@ const CHANGES = ['sessions', 'chats', 'notifications'] as const;
 export function useUpcomingSessions() {
   const { api } = useServices();
 
-  return useQuery({
-    queryKey: routeKey('listSessions', { when: 'upcoming' }),
+  return useInfiniteQuery({
+    queryKey: pagedKey('listSessions', { when: 'upcoming' }),
     queryFn: async () => ({ items: await fetchUpcomingSessions(api), nextCursor: null }),
+    initialPageParam: '',
+    getNextPageParam: () => null,
   });
 }
 
@@ -21,7 +30,7 @@ export const usePastSessions = () => usePagedQuery('listSessions', { when: 'past
 
 /** The sessions that the member may still turn up to, soonest first. */
 export function usePlans() {
-  const sessions = useUpcomingSessions().data?.items ?? [];
+  const sessions = itemsOf(useUpcomingSessions().data);
   const now = useNow(MINUTE);
 
   return sessions.filter(each => each.myReply !== 'declined' && !isOver(sessionStage(each, now)));
@@ -36,7 +45,7 @@ export function useNextSessionWith(memberId: string | undefined) {
 
 /** An upcoming session opens at once, offline too, from its copy in the list. */
 export function useSession(id: string) {
-  const listed = useUpcomingSessions().data?.items.find(session => session.id === id);
+  const listed = itemsOf(useUpcomingSessions().data).find(session => session.id === id);
 
   return useRouteQuery('getSession', { id }, { placeholderData: listed });
 }

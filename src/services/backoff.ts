@@ -9,3 +9,7 @@ export function backoffMs(failures: number) {
 
   return (ceiling * (1 + Math.random())) / 2;
 }
+
+export function backOff(failures: number) {
+  return new Promise<void>(resolve => setTimeout(resolve, backoffMs(failures)));
+}

@@ -1,4 +1,5 @@
 import {
+  addressCall,
   refusal,
   routes,
   SECOND,
@@ -28,26 +29,14 @@ export interface Transport {
   isHealthy(): Promise<boolean>;
 }
 
-function toRequest({ method, path, upload }: Route, input: object): AxiosRequestConfig {
-  const fields = new Map(Object.entries(input));
+function toRequest(route: Route, input: object): AxiosRequestConfig {
+  const request = addressCall(route, input);
+  if (!route.upload) return request;
 
-  const url = path.replace(/:(\w+)/g, (_match, field: string) => {
-    const value = fields.get(field);
-    fields.delete(field);
+  const data = new FormData();
+  for (const [field, file] of Object.entries(input)) data.append(field, file);
 
-    return encodeURIComponent(value);
-  });
-
-  if (upload) {
-    const data = new FormData();
-    data.append(upload, fields.get(upload));
-
-    return { method, url, data, headers: { 'Content-Type': 'multipart/form-data' } };
-  }
-
-  const place = method === 'GET' || method === 'DELETE' ? 'params' : 'data';
-
-  return { method, url, [place]: Object.fromEntries(fields) };
+  return { ...request, data, headers: { 'Content-Type': 'multipart/form-data' } };
 }
 
 function toApiError(error: unknown) {

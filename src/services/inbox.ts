@@ -1,59 +1,77 @@
-import type { InboxItem } from '@liftkin/domain';
+import type { InboxItem, Session } from '@liftkin/domain';
 import { Platform } from 'react-native';
-import { t } from '../i18n';
-import { linkTo } from '../navigation/links';
 import type { Api } from './api';
 import type { Credentials } from './credentials';
-import type { Notice, Notifier } from './device';
+import type { Notifier } from './device';
 import { MEMBER_KEYS } from './memberStorage';
+import { reminderId, toNotice, toReminder } from './notices';
 import type { NotificationHandler, PushGateway } from './push';
+import type { SignIn } from './signIn';
+import { fetchUpcomingSessions } from './upcomingSessions';
 
 /** A conversation keeps one row, whose time moves on with each message. */
 const occurrence = ({ id, createdAt }: InboxItem) => `${id} ${createdAt}`;
 
-function linkFor({ kind, sessionId, conversationId }: InboxItem) {
-  if (kind === 'pack_request') return linkTo.incomingRequests();
-  if (sessionId && kind !== 'message') return linkTo.session(sessionId);
-
-  return conversationId ? linkTo.conversation(conversationId) : linkTo.activity();
-}
-
-function toNotice(item: InboxItem): Notice {
-  const name = item.actor?.displayName ?? t('notifications.someone');
-
-  return {
-    id: item.id,
-    title: t('common.appName'),
-    body: t(`notifications.kinds.${item.kind}`, { name }),
-    link: linkFor(item),
-  };
-}
+/** Well past what can be unseen or scheduled at one time. */
+const MOST_REMEMBERED = 200;
 
 /** With no push vendor, notifications are read from the member's inbox on our server. */
 export function createInbox(api: Api, credentials: Credentials, notifier: Notifier): PushGateway {
   const handlers = new Set<NotificationHandler>();
-  let lastPoll = Promise.resolve();
+  let lastTask = Promise.resolve();
 
-  async function raiseNew() {
-    const signIn = await credentials.current();
-    if (!signIn) return;
+  /** Tasks take turns, since each reads and then writes what the phone remembers. */
+  function inTurn(task: (signIn: SignIn) => Promise<void>) {
+    const run = () => credentials.current().then(signIn => signIn && task(signIn));
+    lastTask = lastTask.then(run, run);
 
-    const raised: string[] = JSON.parse((await signIn.storage.getItem(MEMBER_KEYS.inbox)) ?? '[]');
+    return lastTask;
+  }
+
+  async function schedule(signIn: SignIn, sessions: Session[]) {
+    if ((await notifier.permission()) !== 'granted') return;
+
+    const wanted = sessions.filter(({ myReply }) => myReply === 'going').map(toReminder);
+    const ahead = wanted.filter(({ at }) => at.getTime() > Date.now());
+    const earlier = await recall(signIn, MEMBER_KEYS.reminders);
+    const covered = wanted.filter(
+      reminder => ahead.includes(reminder) || earlier.includes(reminder.id),
+    );
+
+    if (!signIn.ended.aborted) await notifier.setReminders(ahead);
+    await remember(
+      signIn,
+      MEMBER_KEYS.reminders,
+      covered.map(({ id }) => id),
+    );
+  }
+
+  async function raiseNew(signIn: SignIn) {
+    const raised = await recall(signIn, MEMBER_KEYS.inbox);
+    const reminded = await recall(signIn, MEMBER_KEYS.reminders);
     const { items } = await api.call('listNotifications', { unseen: true });
-    await signIn.storage.setItem(MEMBER_KEYS.inbox, JSON.stringify(items.map(occurrence)));
+    const fresh = items.filter(item => !raised.includes(occurrence(item)));
 
-    for (const item of items.filter(each => !raised.includes(occurrence(each))).reverse()) {
-      if (signIn.ended.aborted) return;
+    await remember(signIn, MEMBER_KEYS.inbox, [...fresh.map(occurrence), ...raised]);
+
+    for (const item of fresh.reverse()) {
+      const phoneDidIt =
+        item.kind === 'session_reminder' &&
+        reminded.includes(reminderId(item.sessionId, item.sessionStartsAt));
+      if (phoneDidIt || signIn.ended.aborted) continue;
 
       if (handlers.size > 0) handlers.forEach(handler => handler(item));
       else await notifier.show(toNotice(item));
     }
+
+    // A closed app has no other way to learn that a reminder no longer holds.
+    if (fresh.some(({ sessionId }) => sessionId))
+      await schedule(signIn, await fetchUpcomingSessions(api));
   }
 
   return {
     register: token => api.call('registerDevice', { token, platform: Platform.OS }),
     unregister: () => api.call('unregisterDevice', {}),
-
     onNotification(handler) {
       handlers.add(handler);
 
@@ -61,11 +79,15 @@ export function createInbox(api: Api, credentials: Credentials, notifier: Notifi
         handlers.delete(handler);
       };
     },
-
-    poll() {
-      lastPoll = lastPoll.then(raiseNew, raiseNew);
-
-      return lastPoll;
-    },
+    poll: () => inTurn(raiseNew),
+    remindOf: sessions => inTurn(signIn => schedule(signIn, sessions)),
   };
+}
+
+async function recall({ storage }: SignIn, key: string): Promise<string[]> {
+  return JSON.parse((await storage.getItem(key)) ?? '[]');
+}
+
+function remember({ storage }: SignIn, key: string, entries: string[]) {
+  return storage.setItem(key, JSON.stringify(entries.slice(0, MOST_REMEMBERED)));
 }

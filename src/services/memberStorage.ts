@@ -4,6 +4,7 @@ import type { KeyValueStore } from './device';
 export const MEMBER_KEYS = {
   cache: 'member.cache',
   inbox: 'member.inbox',
+  reminders: 'member.reminders',
   store: 'member.store',
 } as const;
 

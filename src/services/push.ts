@@ -1,4 +1,4 @@
-import type { InboxItem } from '@liftkin/domain';
+import type { InboxItem, Session } from '@liftkin/domain';
 
 export type NotificationHandler = (item: InboxItem) => void;
 
@@ -9,4 +9,6 @@ export interface PushGateway {
   unregister(): Promise<void>;
   /** Raises whatever has arrived since the last time, each once. */
   poll(): Promise<void>;
+  /** Schedules these upcoming sessions' reminders on the phone, and no others. */
+  remindOf(sessions: Session[]): Promise<void>;
 }

@@ -7,12 +7,13 @@ import { MEMBER_KEYS } from '../services/memberStorage';
 import { drafts } from './drafts';
 import { filters } from './filters';
 import { onboarding } from './onboarding';
-import { outbox } from './outbox';
+import { outbox, unwritten } from './outbox';
+import { prompts } from './prompts';
 
 /** A slice may gain fields freely. Any other change of shape needs a new version and a migration. */
 const VERSION = 1;
 
-const reducer = combineSlices(drafts, filters, onboarding, outbox);
+const reducer = combineSlices(drafts, filters, onboarding, outbox, prompts, unwritten);
 
 export type RootState = ReturnType<typeof reducer>;
 
@@ -23,6 +24,7 @@ export function createStore(storage: KeyValueStore, crashReports: CrashReports) 
     key: MEMBER_KEYS.store,
     keyPrefix: '',
     version: VERSION,
+    blacklist: [unwritten.name],
     storage: {
       ...storage,
       setItem(key: string, value: string) {

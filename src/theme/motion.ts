@@ -5,4 +5,5 @@ export const motion = {
   fill: 700,
   pulse: 900,
   spring: { damping: 30, stiffness: 320, mass: 0.9 },
+  bounce: { damping: 13, stiffness: 140, mass: 1 },
 } as const;

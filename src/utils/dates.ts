@@ -31,6 +31,9 @@ export const formatWeekday = formatter({ weekday: 'short' });
 /** "8 January 2027" */
 export const formatDate = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 
+/** "January 2027" */
+export const formatMonth = formatter({ month: 'long', year: 'numeric' });
+
 const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
 const dayMonthAndYear = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 const weekdayAndDate = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
@@ -86,4 +89,9 @@ export function formatDuration(totalMinutes: number): string {
   if (minutes === 0) return t('common.duration.hours', { hours });
 
   return t('common.duration.both', { hours, minutes });
+}
+
+/** "Tomorrow, 18:00" */
+export function formatDayAndTime(instant: Instant): string {
+  return t('common.dayAndTime', { day: formatDay(instant), time: formatTime(instant) });
 }

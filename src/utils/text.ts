@@ -37,3 +37,10 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 export function errorMessage(error: unknown): string {
   return error instanceof Error && error.message ? error.message : t('common.failed.unknown');
 }
+
+const plain = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Whether a name holds every word typed, in any order, case and accents aside. */
+export function matchesSearch(name: string, search: string): boolean {
+  return wordsOf(plain(search)).every(word => plain(name).includes(word));
+}

@@ -74,8 +74,12 @@ export const chatRoutes = {
     path: '/conversations/:id/messages',
     access: 'member',
     summary:
-      'Messages, newest first in a page. Pages run back from the latest or, with `after`, forward from it; `throughSeq` says how far an answer reaches',
-    input: pageInput.extend({ id, after: queryNumber(seq).optional() }),
+      'Messages, newest first in a page. Pages run back from the latest or from `before` or, with `after`, forward from it; `throughSeq` says how far an answer reaches',
+    input: pageInput.extend({
+      id,
+      after: queryNumber(seq).optional(),
+      before: queryNumber(seq).optional(),
+    }),
     output: pageOf(message).extend({ throughSeq: z.number() }),
   },
 } satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { seq, type Parsed } from '@liftkin/domain';
 import { and, asc, between, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 import { mayRead, participantIds } from '../access/conversations';
 import { sight } from '../access/sight';
@@ -59,13 +60,15 @@ const latestInRange = prepared('latestMessages', db =>
     .limit(PAGE_SIZE + 1),
 );
 
-export async function listMessages(call: Call, { id, after, cursor }: Parsed<'listMessages'>) {
+export async function listMessages(
+  call: Call,
+  { id, after, before = Infinity, cursor }: Parsed<'listMessages'>,
+) {
   const { lastSeq, heardIds } = await requireReadable(call, id);
-  const place =
-    readCursor(PLACE, cursor) ?? (after === undefined ? { before: Infinity } : { after });
+  const place = readCursor(PLACE, cursor) ?? (after === undefined ? { before } : { after });
 
   if ('before' in place) {
-    const to = Math.min(lastSeq, place.before - 1);
+    const to = clamp(place.before - 1, 0, lastSeq);
     const rows = await latestInRange(call.db).execute({ id, heardIds, from: 1, to });
 
     return { ...toPage(rows, last => ({ before: last.seq }), PAGE_SIZE), throughSeq: to };

@@ -2,8 +2,7 @@ import { LIMITS, TRAINING_STYLES, type TrainingStyle } from '@liftkin/domain';
 import { useTranslation } from 'react-i18next';
 import { toggled } from '../../utils';
 import { styleIcons } from '../member';
-import { Chip, ChipRow } from '../ui';
-import { ChoiceSection } from './ChoiceSection';
+import { Chip, ChipRow, ChoiceSection } from '../ui';
 
 interface Props {
   value: TrainingStyle[];

@@ -2,7 +2,7 @@ import type { Card as MemberCard } from '@liftkin/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { useRouteQuery } from '../../queries/core';
+import { useFavorites } from '../../queries/gyms';
 import { dotted, formatTime } from '../../utils';
 import { Card, DateTile, Icon, Row, Stack, Text } from '../ui';
 import { useSuggestedTimes } from './useSuggestedTimes';
@@ -15,13 +15,13 @@ interface Props {
 export function SuggestedSession({ member }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const gym = useRouteQuery('listFavorites', { sharedWith: [member.id] }).data?.items[0];
+  const gym = useFavorites([member.id]).data?.items[0];
   const { times, suitsEveryone } = useSuggestedTimes([member]);
 
   const [start] = times;
   if (!start) return null;
 
-  const plan = { inviteeIds: [member.id], gymId: gym?.id, startsAt: start.toISOString() };
+  const plan = { inviteeIds: [member.id], gym, startsAt: start.toISOString() };
 
   return (
     <Card onPress={() => navigation.navigate('PlanSession', plan)}>

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../context';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -11,8 +12,10 @@ interface Props {
   detail?: string;
 }
 
+/** Draws nothing while online. */
 export function OfflineBanner({ detail }: Props) {
   const { t } = useTranslation();
+  if (useOnline()) return null;
 
   return (
     <Row accessible role="status" aria-live="polite" gap="sm" style={styles.banner}>
@@ -32,7 +35,7 @@ export function OfflineBanner({ detail }: Props) {
 const styles = StyleSheet.create({
   banner: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + 1,
+    paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radii.tile,
     backgroundColor: colors.fill,
   },

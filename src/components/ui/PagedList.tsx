@@ -3,8 +3,9 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
-import { colors, motion, radii, spacing } from '../../theme';
+import { colors, motion, spacing } from '../../theme';
 import { FailedState } from './FailedState';
+import { ListCell } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryView } from './QueryView';
 import { Stack } from './Stack';
@@ -22,17 +23,17 @@ type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }, u
 
 interface Props<Item> {
   query: PagedQuery<Item>;
-  keyOf: (item: Item) => string;
-  /** Also gets the item before, to tell where a heading belongs. */
-  renderItem: (item: Item, index: number, previous: Item | undefined) => ReactNode;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Neighbours with the same heading stand together under it. */
+  headingOf?: (item: Item) => string;
   empty: ReactNode;
   skeleton?: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   /** Shown after the last item of the last page. */
   footer?: ReactNode;
-  /** Leaves out items that are already loaded. */
-  filter?: (item: Item) => boolean;
+  /** Filters or reorders the items that have loaded. */
+  arrange?: (items: Item[]) => Item[];
   /** Draws the items as the rows of one card. */
   grouped?: boolean;
   /** Slides the others into the place of an item that leaves. */
@@ -58,15 +59,17 @@ function NextPage<Item>({ query }: { query: PagedQuery<Item> }) {
   return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
 }
 
-export function PagedList<Item>({
+const keyOf = ({ id }: { id: string }) => id;
+
+export function PagedList<Item extends { id: string }>({
   query,
-  keyOf,
   renderItem,
+  headingOf,
   empty,
   skeleton,
   header,
   footer,
-  filter,
+  arrange,
   grouped,
   animated,
 }: Props<Item>) {
@@ -79,8 +82,8 @@ export function PagedList<Item>({
     // An item that moves while the pages load can come twice.
     const unique = [...new Map(loaded.map(item => [keyOf(item), item])).values()];
 
-    return filter ? unique.filter(filter) : unique;
-  }, [data, filter, keyOf]);
+    return arrange?.(unique) ?? unique;
+  }, [data, arrange]);
 
   // The list reports its end only once, so the wish is kept until a refetch under way is over.
   const wantsMore = hasNextPage && (nearEnd || items.length < SCREENFUL);
@@ -95,23 +98,28 @@ export function PagedList<Item>({
 
   const nextPage = <NextPage query={query} />;
 
-  function cellStyle(index: number) {
-    if (!grouped) return index > 0 && styles.spaced;
+  function renderCell(item: Item, index: number) {
+    const heading = headingOf?.(item);
+    const isApartFrom = (other?: Item) => !other || headingOf?.(other) !== heading;
 
-    return [
-      styles.row,
-      index === 0 && styles.firstRow,
-      index === items.length - 1 && styles.lastRow,
-    ];
+    return (
+      <ListCell
+        heading={heading}
+        grouped={grouped}
+        top={index === 0}
+        first={isApartFrom(items[index - 1])}
+        last={isApartFrom(items[index + 1])}
+      >
+        {renderItem(item, index)}
+      </ListCell>
+    );
   }
 
   return (
     <Animated.FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View style={cellStyle(index)}>{renderItem(item, index, items[index - 1])}</View>
-      )}
+      renderItem={({ item, index }) => renderCell(item, index)}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : undefined}
       ListEmptyComponent={
         <View style={styles.empty}>
@@ -141,23 +149,4 @@ const styles = StyleSheet.create({
   header: { marginBottom: spacing.md },
   empty: { flexGrow: 1 },
   spaced: { paddingTop: spacing.md },
-  row: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  firstRow: {
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    paddingBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

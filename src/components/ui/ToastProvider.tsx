@@ -26,7 +26,7 @@ const BOTTOM_CLEARANCE = 80;
 interface Toaster {
   show: (message: string, action?: Action) => void;
   /** Takes a sentence, or whatever was thrown. */
-  error: (error: unknown) => void;
+  error: (error: unknown, action?: Action) => void;
 }
 
 interface Stage {
@@ -96,8 +96,12 @@ export function ToastProvider({ children }: Props) {
 
     return {
       show: (message, action) => raise({ message, action }),
-      error: error =>
-        raise({ message: typeof error === 'string' ? error : errorMessage(error), failed: true }),
+      error: (error, action) =>
+        raise({
+          message: typeof error === 'string' ? error : errorMessage(error),
+          failed: true,
+          action,
+        }),
     };
   }, []);
 

@@ -1,1 +1,77 @@
-export const admin = {} as const;
+export const admin = {
+  title: 'Reports',
+  open_zero: 'Admin',
+  open_one: '{{count}} open',
+  open_other: '{{count}} open',
+  offline: 'Decisions need a connection',
+  empty: {
+    title: 'The queue is clear',
+    body: 'New reports appear here, with harassment and minors first.',
+  },
+  reports_one: '{{count}} report',
+  reports_other: '{{count}} reports',
+  showAll: 'Show all {{count}} reports',
+  minor: 'Involves a minor',
+  gym: 'Gym',
+  states: { suspended: 'Suspended', deleted: 'Account deleted', hidden: 'Hidden' },
+  from: 'From {{name}}',
+  quoted: '“{{text}}”',
+  asReported: 'As reported',
+  speakers: { reporter: 'Reporter', other: 'Someone else' },
+  reportedMessage: 'Reported message',
+  earlier: 'Earlier decisions',
+  by: 'by {{name}}',
+  reason: 'Reason',
+  actions: {
+    dismiss: {
+      label: 'Dismiss',
+      done: 'Dismissed',
+      consequence: 'Closes these reports. Nobody is told.',
+      usual: ['No rule was broken', 'Not enough to go on', 'Already dealt with'],
+    },
+    warn: {
+      label: 'Warn',
+      done: 'Warned',
+      consequence: 'They’re shown your reason, and must acknowledge it.',
+      usual: ['Liftkin isn’t for dating', 'No selling or advertising', 'Keep it respectful'],
+    },
+    suspend: {
+      label: 'Suspend',
+      done: 'Suspended',
+      consequence:
+        'Signs them out at once, hides them everywhere and cancels their sessions. They’re shown your reason.',
+      usual: ['Harassing other members', 'A false identity or age', 'Repeated spam'],
+    },
+    unsuspend: {
+      label: 'Unsuspend',
+      done: 'Unsuspended',
+      consequence: 'They can sign in again, and return to their packs.',
+      usual: ['Appeal upheld', 'Suspended by mistake'],
+    },
+    remove_photo: {
+      label: 'Remove photo',
+      done: 'Photo removed',
+      consequence: 'Deletes their profile photo, and closes these reports.',
+      usual: ['Unsuitable photo', 'A photo of someone else'],
+    },
+    hide_gym: {
+      label: 'Hide gym',
+      done: 'Gym hidden',
+      consequence: 'Takes it out of search and favourites, and ends its check-ins.',
+      usual: ['Not a real gym', 'Offensive name', 'A duplicate'],
+    },
+    unhide_gym: {
+      label: 'Unhide',
+      done: 'Gym restored',
+      consequence: 'Puts it back in search and favourites.',
+      usual: ['It’s a real gym', 'Hidden by mistake'],
+    },
+  },
+  history: {
+    title: 'Decisions',
+    empty: {
+      title: 'No decisions yet',
+      body: 'Every decision is kept here with who made it, when and why.',
+    },
+  },
+} as const;

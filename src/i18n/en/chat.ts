@@ -1,1 +1,46 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chats',
+  unread_zero: 'All caught up',
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
+  offline: 'Messages send when you reconnect',
+  empty: {
+    title: 'No chats yet',
+    body: 'You get a chat with each packmate, and one for every session.',
+  },
+  gone: { title: 'This chat isn’t available', body: 'You’re no longer part of it.' },
+  preview: {
+    from: '{{name}}: {{text}}',
+    draft: 'Draft',
+    direct: 'Say hello',
+    session: 'No messages yet',
+  },
+  erased: 'This message was erased',
+  newMessages: 'New messages',
+  jump: 'Jump to the latest',
+  older: 'Load earlier messages',
+  progress: {
+    sending: 'Sending',
+    refused: 'Not sent',
+    sent: 'Sent',
+    delivered: 'Delivered',
+    read: 'Read',
+  },
+  message: 'Message',
+  messageHint: 'Opens copy and report',
+  send: 'Send',
+  copy: 'Copy',
+  copied: 'Copied',
+  report: 'Report message',
+  plan: 'Plan a session',
+  profile: 'View profile',
+  groupEmpty: {
+    title: 'The session’s chat',
+    body: 'Everyone who’s invited can read and write here.',
+  },
+  readOnly: {
+    title: 'This chat is read-only',
+    unlinked: 'You’re no longer in each other’s pack. If you become packmates again, it reopens.',
+    deleted: 'This member has deleted their account.',
+  },
+} as const;

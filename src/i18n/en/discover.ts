@@ -1,1 +1,64 @@
-export const discover = {} as const;
+export const discover = {
+  title: 'Discover',
+  within: 'Within {{distance}}',
+  atYourGyms: 'At your gyms',
+  sharesGym: 'Shares a gym',
+  skip: 'Skip',
+  skipped: '{{name}} is hidden for {{days}} days',
+  end: 'That’s everyone for now.',
+  quick: {
+    all: 'All',
+    myLevel: 'My level',
+    sharedTimes: 'Shared times',
+    helpsBeginners: 'Helps beginners',
+    myGoal: 'My goal',
+  },
+  filters: {
+    title: 'Filters',
+    goals: 'Goals',
+    levels: 'Levels',
+    distance: 'Distance',
+    sharedTimes: 'Only people who train when I do',
+    clear: 'Clear all',
+    apply: 'Show matches',
+  },
+  mine: {
+    open: 'My goal and times',
+    body: 'Shifts changed? This updates your profile, and everyone is scored again.',
+    save: 'Save and re-rank',
+  },
+  inTheWay: {
+    title: 'Nobody fits these filters',
+    goal: { body: 'Your goal filter is hiding people who fit you.', fix: 'Show every goal' },
+    level: { body: 'Your level filter is hiding people who fit you.', fix: 'Show every level' },
+    band: { body: 'Your distance filter is hiding people who fit you.', fix: 'Show any distance' },
+    sharedTimes: {
+      body: '“Shared times” is hiding people who train at other hours.',
+      fix: 'Show any time',
+    },
+    helpsBeginners: {
+      body: '“Helps beginners” is hiding people who fit you.',
+      fix: 'Show people without the badge',
+    },
+    all: { body: 'Together, your filters hide everyone who fits you.', fix: 'Clear the filters' },
+  },
+  empty: {
+    title: 'Nobody new just now',
+    body: 'People join all the time. Here’s how to meet more of them.',
+    checkIn: { title: 'Check in at your gym', body: 'See who’s training there now' },
+    saveGym: { title: 'Save a gym', body: 'Match with its regulars, wherever they live' },
+    invite: { title: 'Invite a friend', body: 'Share your pack code' },
+  },
+  skips: {
+    title: 'Skipped',
+    open: 'People you skipped',
+    body: 'They stay out of Discover for {{days}} days, and aren’t told.',
+    until: 'Until {{date}}',
+    bringBack: 'Bring back',
+    bringBackName: 'Bring back {{name}}',
+    empty: {
+      title: 'Nobody is skipped',
+      body: 'Anyone you skip in Discover waits here, in case you change your mind.',
+    },
+  },
+} as const;

@@ -8,6 +8,7 @@ import { discover } from './discover';
 import { guide } from './guide';
 import { gyms } from './gyms';
 import { home } from './home';
+import { location } from './location';
 import { match } from './match';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
@@ -30,6 +31,7 @@ export const en = {
   guide,
   gyms,
   home,
+  location,
   match,
   notifications,
   onboarding,

@@ -1,1 +1,46 @@
-export const match = {} as const;
+export const match = {
+  short: '{{score}} match',
+  why: 'Why you match',
+  outOf: ' / {{full}}',
+  parts: { goal: 'Goal', level: 'Level', time: 'Time' },
+  headlines: {
+    goal_level_time: 'Same goal, same level, same {{slots}}',
+    goal_level: 'Same goal, same level',
+    goal_time: 'Same goal, same {{slots}}',
+    level_time: 'Same level, same {{slots}}',
+    goal: 'Same goal',
+    level: 'Same level',
+    time: 'You both train {{slots}}',
+    nothing: 'You train in different ways',
+    hours: 'hours',
+  },
+  reasons: {
+    sameGoal: 'You both train for {{goal}}',
+    otherGoal: '{{name}} trains for {{goal}}, and you for {{mine}}',
+    sameLevel: {
+      beginner: 'You’re both starting out',
+      intermediate: 'You both have a steady routine',
+      advanced: 'You both have years behind you',
+    },
+    oneLevel: 'One level apart: close enough to share a workout',
+    twoLevels: 'Two levels apart: share a rack, change the weight',
+    sharedTime: '{{name}} trains {{slots}}, and so do you',
+    noTime: 'No times in common: {{name}} trains {{slots}}, so one of you would have to move',
+  },
+  sharedGym: 'You both saved {{gym}}',
+  cannotAsk: 'You can’t send {{name}} a request at the moment.',
+  gone: {
+    title: 'This profile isn’t available',
+    body: 'It may be private, or no longer on Liftkin.',
+  },
+  how: {
+    title: 'How matching works',
+    body: 'Every pair gets a score out of 100, and you both see the same one.',
+    points: '{{part}}: up to {{points}}',
+    goal: 'All of it for the same main goal, and none otherwise.',
+    level: 'All of it at the same level, and half at one level apart.',
+    time: 'How much of the shorter list of usual times you share.',
+    order:
+      'Discover shows people who score {{least}} or more, best first and then nearest. Nothing else moves anyone up.',
+  },
+} as const;

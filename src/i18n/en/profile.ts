@@ -14,7 +14,6 @@ export const profile = {
     helpsBeginners: 'Adds a badge, so that people who are new know they can ask you.',
     bio: 'About you (optional)',
     bioPlaceholder: 'What are you working towards?',
-    incomplete: 'Something above needs another look.',
     offline: 'You can save once you’re back online',
   },
   photo: {

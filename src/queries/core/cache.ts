@@ -23,6 +23,9 @@ export function createCache(client: QueryClient, onEdit?: (undo: () => void) => 
       const { data, dataUpdatedAt, isInvalidated } = state;
       if (data === undefined) continue;
 
+      // An answer on its way would overwrite an optimistic update.
+      if (onEdit) void client.cancelQueries({ queryKey, exact: true });
+
       const apply = (answer: unknown) => edit(answer as Output<Name>, queryKey[1] as Input<Name>);
 
       // An edit makes the rest of an answer no fresher than it was.

@@ -1,6 +1,6 @@
 export { useCache, type Cache } from './cache';
-export { pagedKey, routeKey } from './keys';
+export { pagedKey, routeKey, threadKey } from './keys';
 export { useLiveUpdates, useWatch } from './live';
 export { useAction, useRouteMutation } from './mutations';
-export { itemsOf, usePagedQuery, useRouteQuery } from './queries';
+export { dropping, droppingId, itemsOf, usePagedQuery, useRouteQuery } from './queries';
 export { useRefetchOnReturn } from './useRefetchOnReturn';

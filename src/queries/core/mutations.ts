@@ -4,7 +4,7 @@ import { useToast } from '../../components/ui';
 import { useServices } from '../../context';
 import { unanswered } from '../../services/ApiError';
 import { createCache, type Cache } from './cache';
-import { routesAlteredBy, type Change } from './topics';
+import type { Change } from './topics';
 
 interface Options<Variables, Result> {
   /** What to ask for again afterwards, whether it worked or not. */
@@ -29,13 +29,8 @@ export function useAction<Result, Variables = void>(
 
   function showAtOnce(variables: Variables) {
     const undos: (() => void)[] = [];
-    if (!optimistic) return undos;
-
-    // An answer on its way would overwrite the update.
-    for (const name of routesAlteredBy(changes)) void client.cancelQueries({ queryKey: [name] });
-
     const undoable = createCache(client, undo => undos.unshift(undo));
-    optimistic(undoable, variables);
+    optimistic?.(undoable, variables);
 
     return undos;
   }

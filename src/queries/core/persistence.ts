@@ -3,9 +3,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
+import { latestOf } from '../../services/chat/thread';
 import type { KeyValueStore } from '../../services/device';
 import { MEMBER_KEYS } from '../../services/memberStorage';
-import { isPaged } from './keys';
+import { isPaged, isThread } from './keys';
 
 /** Raise this when a saved route's answer changes shape, and older caches are discarded. */
 const SHAPE_VERSION = '1';
@@ -13,6 +14,7 @@ const SHAPE_VERSION = '1';
 /** Android can't read back a value over 2 MB, and a character may take three bytes. */
 const MOST_CHARACTERS = 600_000;
 const MOST_PAGES = 2;
+const MOST_MESSAGES = 100;
 
 /** What a cold start needs. These are kept ahead of the rest. */
 const ESSENTIAL_ROUTES: RouteName[] = ['getMe', 'getHome', 'getBadges', 'listConversations'];
@@ -21,7 +23,7 @@ export const SAVED_ROUTES: RouteName[] = [
   ...ESSENTIAL_ROUTES,
   'discover',
   'getCheckIn',
-  'getConversation',
+
   'getPackSummary',
   'getSession',
   'getSupport',
@@ -43,6 +45,7 @@ function byImportance(a: SavedQuery, b: SavedQuery) {
 }
 
 function firstPages(data: unknown) {
+  if (isThread(data)) return latestOf(data, MOST_MESSAGES);
   if (!isPaged(data)) return data;
 
   return {

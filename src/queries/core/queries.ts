@@ -57,3 +57,13 @@ export function usePagedQuery<Name extends PagedRoute>(
 export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
+
+/** An edit for `cache.update` that takes the matching items out of a list. */
+export function dropping<Item>(isGone: (item: Item) => boolean) {
+  return <List extends Page<Item>>(list: List): List => ({
+    ...list,
+    items: list.items.filter(item => !isGone(item)),
+  });
+}
+
+export const droppingId = (id: string) => dropping<{ id: string }>(item => item.id === id);

@@ -7,7 +7,7 @@ const CHATS: RouteName[] = ['listConversations', 'getConversation'];
 
 /** The routes whose answers each kind of change can alter. */
 const ROUTES_BY_TOPIC: Record<Topic, RouteName[]> = {
-  me: ['getMe', 'getPackCode'],
+  me: ['getMe'],
   people: [
     ...GYMS,
     ...PACK,
@@ -20,7 +20,7 @@ const ROUTES_BY_TOPIC: Record<Topic, RouteName[]> = {
     'listNotifications',
   ],
   // Not `discover`: a card that is already loaded stays when its person sends a request.
-  pack: [...PACK, 'getMember', 'listGymMembers'],
+  pack: [...PACK, 'getMember', 'listGymMembers', 'getPackCode', 'lookUpPackCode'],
   gyms: [...GYMS, 'getCheckIn', 'getMember'],
   chats: CHATS,
   sessions: SESSIONS,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/auth/EmailField';
-import { SubmitButton } from '../../components/auth/SubmitButton';
 import { useCodeRequestForm } from '../../components/auth/useCodeRequestForm';
-import { Screen } from '../../components/ui';
+import { Screen, SubmitButton } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>) {

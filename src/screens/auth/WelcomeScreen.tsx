@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmailField } from '../../components/auth/EmailField';
 import { FarewellNotice } from '../../components/auth/FarewellNotice';
-import { SubmitButton } from '../../components/auth/SubmitButton';
 import { useCodeRequestForm } from '../../components/auth/useCodeRequestForm';
 import { WelcomeArt } from '../../components/auth/WelcomeArt';
-import { Button, Screen, Stack, Text, TextLink } from '../../components/ui';
+import { Button, Screen, Stack, SubmitButton, Text, TextLink } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing, typography } from '../../theme';
 

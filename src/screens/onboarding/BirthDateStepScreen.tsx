@@ -6,10 +6,16 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { SubmitButton } from '../../components/auth/SubmitButton';
 import { BirthDateField } from '../../components/profile/BirthDateField';
 import { OnboardingStep } from '../../components/profile/OnboardingStep';
-import { Callout, ConfirmSheet, IconLine, Stack, TextLink } from '../../components/ui';
+import {
+  Callout,
+  ConfirmSheet,
+  IconLine,
+  Stack,
+  SubmitButton,
+  TextLink,
+} from '../../components/ui';
 import { useAccount } from '../../context';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignOut } from '../../queries/auth';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { SubmitButton } from '../../components/auth/SubmitButton';
+import { PrivacyControls } from '../../components/privacy/PrivacyControls';
 import { Agreement } from '../../components/profile/Agreement';
 import { OnboardingStep } from '../../components/profile/OnboardingStep';
 import { PolicyRow } from '../../components/profile/PolicyRow';
-import { ListCard, Section, Text } from '../../components/ui';
+import { ListCard, Section, SubmitButton, Text } from '../../components/ui';
 import { useAccount, useServices } from '../../context';
 import type { ScreenProps } from '../../navigation/types';
 import { useSaveProfile } from '../../queries/me';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { onboardingFinished } from '../../store/onboarding';
+import { onboardingFinished, stepEdited } from '../../store/onboarding';
 import { useForm } from '../../utils';
 
 export function PrivacyStepScreen({ navigation }: ScreenProps<'PrivacyStep'>) {
@@ -43,6 +43,11 @@ export function PrivacyStepScreen({ navigation }: ScreenProps<'PrivacyStep'>) {
         </>
       }
     >
+      <PrivacyControls
+        privacy={privacy}
+        onChange={change => dispatch(stepEdited({ privacy: { ...privacy, ...change } }))}
+      />
+
       <Section title={t('onboarding.privacy.agreement')}>
         <ListCard>
           <PolicyRow page="rules" />

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../components/auth/SubmitButton';
 import { OnboardingStep } from '../../components/profile/OnboardingStep';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { draftOf, useProfileForm } from '../../components/profile/useProfileForm';
+import { SubmitButton } from '../../components/ui';
 import { useAccount } from '../../context';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';

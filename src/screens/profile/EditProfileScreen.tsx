@@ -1,19 +1,17 @@
 import { parseISO } from 'date-fns/parseISO';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../components/auth/SubmitButton';
 import { ProfileFields } from '../../components/profile/ProfileFields';
-import { useLeaveSaved } from '../../components/profile/useLeaveSaved';
 import { draftOf, useProfileForm } from '../../components/profile/useProfileForm';
-import { IconLine, OfflineBanner, Screen } from '../../components/ui';
-import { useMember, useOnline } from '../../context';
+import { IconLine, OfflineBanner, Screen, SubmitButton } from '../../components/ui';
+import { useMember } from '../../context';
 import { DiscardGuard } from '../../navigation/DiscardGuard';
+import { useLeaveSaved } from '../../navigation/useLeaveSaved';
 import { formatDate } from '../../utils';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const member = useMember();
-  const online = useOnline();
   const leave = useLeaveSaved(t('profile.saved'));
   const form = useProfileForm(draftOf(member), leave);
 
@@ -22,7 +20,7 @@ export function EditProfileScreen() {
       back
       gap="lg"
       title={t('profile.edit')}
-      banner={!online && <OfflineBanner detail={t('profile.form.offline')} />}
+      banner={<OfflineBanner detail={t('profile.form.offline')} />}
       footer={<SubmitButton long form={form} label={t('common.save')} />}
     >
       <ProfileFields form={form} />

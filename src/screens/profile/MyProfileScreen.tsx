@@ -5,16 +5,15 @@ import { ProfileCard } from '../../components/profile/ProfileCard';
 import { SettingsSection } from '../../components/profile/SettingsSection';
 import { SignOutButton } from '../../components/profile/SignOutButton';
 import { ListCard, ListRow, OfflineBanner, Screen, Section } from '../../components/ui';
-import { useMember, useOnline } from '../../context';
+import { useMember } from '../../context';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>) {
   const { t } = useTranslation();
   const member = useMember();
-  const online = useOnline();
 
   return (
-    <Screen back title={t('profile.title')} banner={!online && <OfflineBanner />}>
+    <Screen back title={t('profile.title')} banner={<OfflineBanner />}>
       <ProfileCard member={member} onEdit={() => navigation.navigate('EditProfile')} />
 
       {member.role === 'moderator' && (

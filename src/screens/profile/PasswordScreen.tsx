@@ -2,10 +2,9 @@ import { routes } from '@liftkin/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
-import { SubmitButton } from '../../components/auth/SubmitButton';
-import { useLeaveSaved } from '../../components/profile/useLeaveSaved';
-import { FormField, Screen } from '../../components/ui';
+import { FormField, Screen, SubmitButton } from '../../components/ui';
 import { useMember } from '../../context';
+import { useLeaveSaved } from '../../navigation/useLeaveSaved';
 import { useSetPassword } from '../../queries/me';
 import { useForm } from '../../utils';
 

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { ErrorText, Section, Text, type Action } from '../ui';
+import type { Action } from './Button';
+import { ErrorText } from './ErrorText';
+import { Section } from './Section';
+import { Text } from './Text';
 
 interface Props {
   title: string;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServices } from '../../context';
-import { useToast } from '../ui';
+import { useToast } from '../components/ui';
+import { useServices } from '../context';
 
 /** Gives a function that confirms a save and closes the screen. */
 export function useLeaveSaved(message: string) {

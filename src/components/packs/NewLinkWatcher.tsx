@@ -1,3 +1,0 @@
-export function NewLinkWatcher() {
-  return null;
-}

@@ -1,0 +1,3 @@
+import { useRouteQuery } from './core';
+
+export const useHome = () => useRouteQuery('getHome', {});
