@@ -1,3 +1,6 @@
+// A zone east of UTC whose clocks change, so that a test notices code that assumes otherwise.
+process.env.TZ = 'Europe/Berlin';
+
 const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -14,7 +17,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'server',
-      testMatch: ['<rootDir>/{server,dev/seed,dev/server,test/integration}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{server,dev/scripts,dev/seed,test/integration}/**/*.test.ts'],
       globalSetup: '<rootDir>/test/server/createTemplate.ts',
       globalTeardown: '<rootDir>/test/server/dropTemplate.ts',
     },

@@ -6,6 +6,7 @@ import type { LiftkinServer } from './createServer';
 import { endExpiredCheckIns, purgeCheckIns } from './gyms/checkIns';
 import { purgeSkips } from './matching/skips';
 import { eraseIdleCells } from './members/presence';
+import { purgeReports } from './moderation/reports';
 import { mailUnseen } from './notifications/catchUpMail';
 import { purgeNotifications } from './notifications/inbox';
 import { purgeWaitsAndCodes } from './packs/lifecycle';
@@ -20,6 +21,7 @@ const EVERY_HOUR = {
   purgeWaitsAndCodes,
   purgeCheckIns,
   purgeNotifications,
+  purgeReports,
   eraseIdleCells,
 };
 

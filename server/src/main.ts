@@ -1,24 +1,10 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
-import { createServer } from './createServer';
-import { connect } from './db/connect';
-import { migrate } from './db/migrate';
+import { errorCode } from './failures';
 import { startJobs } from './jobs';
-import { createLog } from './log';
-import { smtpMailer } from './mail/mailer';
-import { readSettings } from './settings';
+import { openServer } from './production';
 
 async function main() {
-  const settings = readSettings(process.env);
-  const log = createLog(settings.logLevel);
-  const db = connect(settings.databaseUrl, log);
-  await migrate(db);
-
-  const http = createHttpServer((request, response) => {
-    server.app(request, response);
-  });
-  const mailer = smtpMailer(settings.smtpUrl, settings.mailFrom);
-  const server = createServer({ http, db, mailer, clock: () => new Date(), log, settings });
+  const { http, server, settings, log } = await openServer(process.env);
   const jobs = await startJobs(server);
 
   await once(http.listen(settings.port, settings.host), 'listening');
@@ -27,10 +13,10 @@ async function main() {
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   log.info('Stopping');
   await Promise.all([jobs.stop(), server.close()]);
-  await db.$client.end();
+  await server.db.$client.end();
 }
 
 main().catch((error: Error) => {
-  console.error(`Liftkin's server stopped:\n${error.message}`);
+  console.error(`Liftkin's server stopped:\n${error.message || errorCode(error)}`);
   process.exit(1);
 });

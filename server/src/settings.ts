@@ -34,15 +34,25 @@ export interface Settings {
   trustProxy: number;
 }
 
-export function readSettings(env: NodeJS.ProcessEnv) {
+function read<Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv) {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { success, data, error } = environment.safeParse(Object.fromEntries(given));
+  const { success, data, error } = schema.safeParse(Object.fromEntries(given));
 
   if (!success) {
     throw new Error(
       error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'),
     );
   }
+
+  return data;
+}
+
+export function readDatabaseUrl(env: NodeJS.ProcessEnv) {
+  return read(environment.pick({ DATABASE_URL: true }), env).DATABASE_URL;
+}
+
+export function readSettings(env: NodeJS.ProcessEnv) {
+  const data = read(environment, env);
 
   return {
     databaseUrl: data.DATABASE_URL,

@@ -1,6 +1,6 @@
 import { addressCall, routes } from '@liftkin/domain';
 import axios from 'axios';
-import { mapValues } from 'es-toolkit';
+import { mapValues, retry } from 'es-toolkit';
 
 /**
  * The API over real HTTP, with one function a route: `api.sendRequest({ toId })`.
@@ -45,3 +45,14 @@ export async function everyItem(list, input = {}) {
 }
 
 export const idsOf = list => (list.items ?? list).map(item => item.id);
+
+/** `ok`, or the code of the refusal that a call ends in. */
+export const outcomeOf = call =>
+  call.then(
+    () => 'ok',
+    error => error.code ?? Promise.reject(error),
+  );
+
+/** Repeats a check until it passes, for what happens in another process or after an answer. */
+export const eventually = (check, seconds = 20) =>
+  retry(async () => check(), { delay: 50, retries: seconds * 20 });

@@ -5,10 +5,10 @@ import { createAccount } from '../../server/src/auth/credentials';
 import { startSignIn } from '../../server/src/auth/signIns';
 import { gyms, members } from '../../server/src/db/schema';
 import { toGymRow } from '../../server/src/gyms/add';
-import { apiClient } from './client';
+import { apiClient, everyItem } from './client';
 import { openSocket } from './socket';
 
-const PROFILE = {
+export const PROFILE = {
   birthDate: '1995-05-20',
   displayName: 'Sam Reed',
   goal: 'strength',
@@ -87,3 +87,6 @@ export async function befriend(asker, other) {
 
 export const checkInAt = (member, { id, lat, lng }, fields) =>
   member.api.checkIn({ gymId: id, lat, lng, ...fields });
+
+export const kindsInInbox = async ({ api }) =>
+  (await everyItem(api.listNotifications)).map(({ kind }) => kind);

@@ -25,6 +25,8 @@ export function testServer() {
     advance: ms => (world.now = new Date(world.now.getTime() + ms)),
     fromNow: ms => new Date(world.now.getTime() + ms).toISOString(),
     context: () => world.server.context(),
+    rows: async (text, ...values) => (await world.db.$client.query(text, values)).rows,
+    mailsTo: ({ email }) => world.mailbox.mails.filter(({ to }) => to === email),
     /** A place far from every other, so that tests never meet each other's members. */
     town: (centre = { lat: 10 + (++towns % 40), lng: Math.floor(towns / 40) }) =>
       createTown(world, centre),

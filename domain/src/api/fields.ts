@@ -7,7 +7,7 @@ export const byMemberId = z.object({ memberId: id });
 
 /** An instant in an answer: the server hands in a `Date`, and the wire carries ISO 8601. */
 export const instant = z.preprocess(
-  (value: Date | string) => new Date(value).toISOString(),
+  (value: Date | string) => value && new Date(value).toJSON(),
   z.string().meta({ format: 'date-time' }),
 );
 

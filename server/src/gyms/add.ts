@@ -1,6 +1,7 @@
 import { LIMITS, type Parsed } from '@liftkin/domain';
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
-import { transact, type Call, type Context } from '../context';
+import { transact, type Call } from '../context';
+import type { Db } from '../db/connect';
 import { only } from '../db/queries';
 import { gyms } from '../db/schema';
 import { refuseObscenity } from '../members/decency';
@@ -17,12 +18,12 @@ export function toGymRow(gym: NewGym, createdAt: Date) {
 }
 
 /** No constraint can say "similar and near", so whoever adds gyms does so in turn. */
-export async function lockGymList({ db }: Context) {
+export async function lockGymList(db: Db) {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('gym list'))`);
 }
 
 /** Hidden gyms count, so that one cannot be brought back by adding it again. */
-export async function findDuplicate({ db }: Context, gym: NewGym) {
+export async function findDuplicate(db: Db, gym: NewGym) {
   const point = pointOf(gym);
   const neighbours = await db
     .select()
@@ -36,7 +37,7 @@ export async function findDuplicate({ db }: Context, gym: NewGym) {
 }
 
 async function refuseDuplicate(tx: Call, gym: NewGym) {
-  const existing = await findDuplicate(tx, gym);
+  const existing = await findDuplicate(tx.db, gym);
 
   if (existing?.hidden) {
     throw new Refusal('conflict', 'Moderators removed this gym, so it can’t be added again.');
@@ -66,7 +67,7 @@ export async function addGym(call: Call, gym: NewGym) {
   refuseObscenity({ name: gym.name, addressText: gym.addressText });
 
   const { id } = await transact(call, async tx => {
-    await lockGymList(tx);
+    await lockGymList(tx.db);
     await refuseDuplicate(tx, gym);
     await refusePastDailyLimit(tx);
 

@@ -14,8 +14,6 @@ import { Refusal } from '../refusal';
 import { daysBefore } from '../time';
 import { gymLabelColumns, isListed, requireGym } from './view';
 
-const KEPT_DAYS = 30;
-
 function spokenDistance(metres: number) {
   return metres < 1000
     ? `${metres} m`
@@ -116,5 +114,5 @@ export const endExpiredCheckIns = (context: Context) =>
   endCheckIns(context, lte(checkIns.endsAt, context.now));
 
 export async function purgeCheckIns({ db, now }: Context) {
-  await db.delete(checkIns).where(lt(checkIns.endsAt, daysBefore(now, KEPT_DAYS)));
+  await db.delete(checkIns).where(lt(checkIns.endsAt, daysBefore(now, LIMITS.keptDays.activity)));
 }

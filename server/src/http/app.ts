@@ -3,6 +3,7 @@ import express, { type ErrorRequestHandler, type Request, type RequestHandler } 
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { policyPages } from '../account/support';
 import { unsubscribePages } from '../account/unsubscribe';
 import type { Context } from '../context';
 import { asRefusal } from '../failures';
@@ -66,7 +67,7 @@ export function createApp(context: () => Context) {
       response.status(204).end();
     })
     .get('/photos/:id', servePhoto(context))
-    .use(bindRoutes(handlers, context), unsubscribePages(context))
+    .use(bindRoutes(handlers, context), policyPages(settings), unsubscribePages(context))
     .use(() => {
       throw nothingHere();
     })

@@ -1,13 +1,14 @@
-import { isAdult, type Evidence, type Parsed } from '@liftkin/domain';
-import { and, between, eq } from 'drizzle-orm';
+import { isAdult, LIMITS, type Evidence, type Parsed } from '@liftkin/domain';
+import { and, between, eq, lt, ne } from 'drizzle-orm';
 import { requireMember } from '../access/lookup';
 import { isKnown } from '../access/visibility';
-import { transact, type Call } from '../context';
+import { transact, type Call, type Context } from '../context';
 import { only } from '../db/queries';
 import { messages, participants, reports } from '../db/schema';
 import { requireGym } from '../gyms/view';
-import { readPhoto, storePhoto } from '../members/photos';
+import { discardPhoto, readPhoto, storePhoto } from '../members/photos';
 import { Refusal } from '../refusal';
+import { daysBefore } from '../time';
 
 const MESSAGES_EITHER_SIDE = 3;
 
@@ -89,5 +90,18 @@ export async function reportGym(call: Call, complaint: Parsed<'reportGym'>) {
     ...complaint,
     involvesMinor: false,
     evidence: { name, text: addressText, messages: [] },
+  });
+}
+
+export function purgeReports(context: Context) {
+  const madeBefore = daysBefore(context.now, LIMITS.keptDays.reports);
+
+  return transact(context, async tx => {
+    const purged = await tx.db
+      .delete(reports)
+      .where(and(ne(reports.status, 'open'), lt(reports.createdAt, madeBefore)))
+      .returning();
+
+    for (const { photoId } of purged) await discardPhoto(tx, photoId);
   });
 }

@@ -1,4 +1,4 @@
-import type { Parsed } from '@liftkin/domain';
+import { LIMITS, type Parsed } from '@liftkin/domain';
 import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { sight, VIEWER } from '../access/sight';
 import { isSeen } from '../access/visibility';
@@ -9,8 +9,6 @@ import { catchUpMails, members, notifications, sessions } from '../db/schema';
 import { withPhotoUrl } from '../photoUrl';
 import { daysBefore } from '../time';
 import { markSeen, matching, retract } from './notify';
-
-const KEPT_DAYS = 30;
 
 const isInViewerInbox = sql`${notifications.memberId} = ${VIEWER} and (${notifications.actorId} is null or ${isSeen})`;
 
@@ -76,5 +74,7 @@ export async function eraseNotifications(tx: Context, memberId: string) {
 }
 
 export async function purgeNotifications({ db, now }: Context) {
-  await db.delete(notifications).where(lt(notifications.createdAt, daysBefore(now, KEPT_DAYS)));
+  await db
+    .delete(notifications)
+    .where(lt(notifications.createdAt, daysBefore(now, LIMITS.keptDays.activity)));
 }

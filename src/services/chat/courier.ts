@@ -6,7 +6,8 @@ import {
   selectQueue,
   type QueuedMessage,
 } from '../../store/outbox';
-import { errorMessage, stopAll } from '../../utils';
+import { stopAll } from '../../utils/tasks';
+import { errorMessage } from '../../utils/text';
 import { isOutage } from '../ApiError';
 import { backOff } from '../backoff';
 import type { Live } from '../live';
