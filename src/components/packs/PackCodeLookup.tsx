@@ -16,7 +16,7 @@ interface Props {
 export function PackCodeLookup({ initialCode = '' }: Props) {
   const { t } = useTranslation();
   const lookUp = useLookUpPackCode();
-  const code = lookUp.variables?.code ?? '';
+  const code = lookUp.isSuccess ? lookUp.variables.code : '';
   const owner = useCodeOwner(code);
 
   const form = useForm({

@@ -34,6 +34,10 @@ export function hardwareOf(page: Page) {
     calendar: async () => (await state()).calendar,
     shared: async () => (await state()).shared,
 
+    /** Waits until the app has written this text to the phone's storage. */
+    hasStored: (text: string) =>
+      page.waitForFunction(wanted => Object.values(window.localStorage).join().includes(wanted), text),
+
     /** Kills the app and starts it again, with whatever it had stored. */
     async relaunch() {
       await page.goto('/');

@@ -28,7 +28,13 @@ export async function createPhone(
 ) {
   const { width = 390, height, timeZone = 'Europe/London', locale = 'en-GB', ...state } = options;
   const model = width > 320 ? LARGE : SMALL;
-  const stored = JSON.stringify({ showsBanners: false, signInWith: tokens, ...state });
+  const stored = JSON.stringify({
+    showsBanners: false,
+    notificationPermission: 'granted',
+    locationPermission: 'granted',
+    signInWith: tokens,
+    ...state,
+  });
 
   const context = await browser.newContext({
     baseURL: url,
@@ -65,6 +71,18 @@ function screenOf(page: Page) {
     /** Leaves out the screens that wait underneath the one on top. */
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
 
+    group: (name: string) => page.getByRole('group', { name, exact: true }),
+    heading: (name: string | RegExp) => page.getByRole('heading', { name }),
+    /** A chip, tile or card that can be ticked. */
+    option: (name: string) =>
+      ['checkbox', 'radio', 'switch']
+        .map(role => page.getByRole(role, { name: new RegExp(`^${name}`) }))
+        .reduce((some, more) => some.or(more))
+        .last(),
+    /** A button in the sheet that is open. */
+    inSheet: (name: string | RegExp) =>
+      page.getByRole('dialog').getByRole('button', { name, exact: true }),
+    tab: (name: string) => page.getByRole('tab', { name, exact: true }),
     openTab: (name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click(),
 
     checkScreen,
