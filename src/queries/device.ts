@@ -1,12 +1,14 @@
 import { MINUTE } from '@liftkin/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context';
 import { t } from '../i18n';
 import type { Fix, Precision } from '../services/device';
 
 /** These ask the phone, not the server, so they work offline. */
 const ON_THE_PHONE = { networkMode: 'always' } as const;
+
+const positionKey = (precision: Precision) => ['position', precision];
 
 /** Read again on each return to the app, since it may have been changed in Settings. */
 export function usePermission(of: 'location' | 'notifier') {
@@ -24,9 +26,13 @@ export function usePermission(of: 'location' | 'notifier') {
 export function useLocate() {
   const { location } = useServices();
   const permission = usePermission('location');
+  const client = useQueryClient();
 
   return async (precision: Precision) => {
     const result = await location.locate(precision);
+
+    // Any fix will do for the distances that are on screen.
+    if (result.status === 'found') client.setQueryData(positionKey('approximate'), result);
     await permission.refetch();
 
     return result;
@@ -59,7 +65,7 @@ export function useWhereabouts(precision: Precision): Whereabouts {
   const focused = useIsFocused();
   const { data, dataUpdatedAt, isFetching, refetch } = useQuery({
     ...ON_THE_PHONE,
-    queryKey: ['position', precision],
+    queryKey: positionKey(precision),
     queryFn: () => locate(precision),
     enabled: permission === 'granted' && focused,
     staleTime: ({ state }) => (state.data?.status === 'found' ? MINUTE : 0),

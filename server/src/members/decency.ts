@@ -12,7 +12,7 @@ const obscenities = new RegExpMatcher({
 });
 
 /** Real names, written as names, that the library would take for the word itself. */
-const NAMES = /\b(Abo|Cocks|Cumming|Dick|Dykes?|Hooker|Kike|Semen|Twatt)\b/g;
+const NAMES = /\b(Abo|Cocks|Cummings?|Dick|Dykes?|Hooker|Kike|Semen|Twatt)\b/g;
 
 /** Words that no name has inside it. */
 const RUDE_ANYWHERE = /fuck|nigg/i;

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../queries/core';
 import { usePack } from '../../queries/packs';
 import { formatDayAndTime } from '../../utils';
-import { goalAndLevel } from '../member';
 import { ListRow } from '../ui';
 import { ConversationFace } from './ConversationFace';
 import { conversationTitle } from './wording';
@@ -22,7 +21,7 @@ export function ConversationHeader({ conversation }: Props) {
   const packmate = itemsOf(usePack().data).find(({ id }) => id === other?.id);
 
   function subtitle() {
-    if (!session) return packmate && goalAndLevel(packmate);
+    if (!session) return packmate && t(`training.levels.${packmate.level}.label`);
 
     return session.status === 'cancelled'
       ? t('sessions.standing.cancelled')

@@ -1,6 +1,6 @@
 import type { GymMember } from '@liftkin/domain';
-import { useOpenProfile } from '../../navigation/hooks';
-import { MemberRow, StatusTag } from '../member';
+import { StatusTag } from '../member';
+import { MatchRow } from '../packs/MatchRow';
 import { RelationLine } from '../packs/RelationLine';
 import { Row } from '../ui';
 
@@ -9,16 +9,14 @@ interface Props {
 }
 
 export function GymMemberRow({ member }: Props) {
-  const openProfile = useOpenProfile();
-
   return (
-    <MemberRow member={member} onPress={() => openProfile(member)}>
+    <MatchRow member={member}>
       {member.checkInStatus && (
         <Row>
           <StatusTag status={member.checkInStatus} />
         </Row>
       )}
       {member.relation.state !== 'packmate' && <RelationLine member={member} />}
-    </MemberRow>
+    </MatchRow>
   );
 }

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { Timed } from '../../queries/checkIns';
 import { itemsOf, useRefetchOnReturn } from '../../queries/core';
 import { useGymMembers } from '../../queries/gyms';
-import { formatDistance, formatNumber } from '../../utils';
+import { formatNumber } from '../../utils';
 import { GuideTip } from '../guide/GuideTip';
 import { Callout, EmptyState, Heading, PagedList, RowsSkeleton, StatStrip } from '../ui';
 import { GymMemberRow } from './GymMemberRow';
 import { MyPresence } from './MyPresence';
 import { TimeLeft } from './TimeLeft';
+import { howFar } from './wording';
 
 const isPackmate = ({ relation }: GymMember) => relation.state === 'packmate';
 
@@ -49,15 +50,7 @@ export function GymRoster({ gym, checkIn }: Props) {
       skeleton={<RowsSkeleton count={3} />}
       header={
         <>
-          <Heading
-            eyebrow={
-              gym.distanceM === null
-                ? t('gyms.eyebrow')
-                : t('gyms.away', { distance: formatDistance(gym.distanceM) })
-            }
-            title={gym.name}
-            subtitle={gym.addressText}
-          />
+          <Heading eyebrow={howFar(gym)} title={gym.name} subtitle={gym.addressText} />
           <StatStrip stats={stats} />
           {checkIn && <MyPresence checkIn={checkIn} />}
         </>

@@ -9,3 +9,13 @@ export function gymDetails({ distanceM, addressText }: Gym): string {
 
 export const gymAndAddress = ({ name, addressText }: GymLabel) =>
   [name, addressText].filter(Boolean).join(t('common.list.separator'));
+
+const RIGHT_HERE_M = 30;
+
+export function howFar({ distanceM }: Gym): string {
+  if (distanceM === null) return t('gyms.eyebrow');
+
+  return distanceM < RIGHT_HERE_M
+    ? t('gyms.rightHere')
+    : t('gyms.away', { distance: formatDistance(distanceM) });
+}

@@ -1,21 +1,20 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../context';
-import { useOpenProfile, useOpenTab } from '../../navigation/hooks';
+import { useOpenTab } from '../../navigation/hooks';
 import { itemsOf, useWatch } from '../../queries/core';
 import { useDiscover } from '../../queries/matching';
 import { dotted } from '../../utils';
 import { useFilters } from '../discover/useFilters';
 import { bandLabel } from '../discover/wording';
-import { MemberRow } from '../member';
-import { Callout, ListCard, RowsSkeleton, Section } from '../ui';
+import { MatchRow } from '../packs/MatchRow';
+import { ListCard, ListRow, RowsSkeleton, Section } from '../ui';
 
 const SHOWN = 3;
 
 /** The score ranks a helpful veteran low for a beginner, so Home brings those forward. */
 export function HomeMatches() {
   const { t } = useTranslation();
-  const openProfile = useOpenProfile();
   const openTab = useOpenTab();
   const { level } = useMember();
   const { change, clear } = useFilters();
@@ -26,41 +25,46 @@ export function HomeMatches() {
 
   useWatch(matches.map(({ id }) => id));
 
-  function seeAll() {
+  const openDiscover = () => openTab({ screen: 'Discover' });
+
+  function seeMore() {
     clear();
     change(wanted);
-    openTab({ screen: 'Discover' });
+    openDiscover();
   }
 
   if (!query.isLoading && matches.length === 0) {
     return (
-      <Callout
-        icon={Compass}
-        title={t('home.matches.none.title')}
-        body={t('home.matches.none.body')}
-        onPress={() => openTab({ screen: 'Discover' })}
-      />
+      <Section title={t('home.matches.title')}>
+        <ListCard>
+          <ListRow
+            icon={Compass}
+            title={t('home.matches.none.title')}
+            subtitle={t('home.matches.none.body')}
+            onPress={openDiscover}
+          />
+        </ListCard>
+      </Section>
     );
   }
 
   return (
     <Section
       title={t(level === 'beginner' ? 'home.matches.helpers' : 'home.matches.peers')}
-      action={{ label: t('home.matches.more'), onPress: seeAll }}
+      action={{ label: t('home.matches.more'), onPress: seeMore }}
     >
       {query.isLoading ? (
         <RowsSkeleton count={SHOWN} />
       ) : (
         <ListCard>
           {matches.map(member => (
-            <MemberRow
+            <MatchRow
               key={member.id}
               member={member}
               subtitle={dotted(
                 t(`training.goals.${member.goal}.label`),
                 bandLabel(member.distanceBand),
               )}
-              onPress={() => openProfile(member)}
             />
           ))}
         </ListCard>

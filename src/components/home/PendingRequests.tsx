@@ -32,9 +32,9 @@ export function PendingRequests({ requests, count }: Props) {
             member={member}
             subtitle={dotted(
               t('match.short', { score: member.match.score }),
-              slotsPhrase(member.match.sharedSlots),
+              slotsPhrase(member.match.sharedSlots.slice(0, 1)),
             )}
-            actions={<RelationActions compact answers member={member} />}
+            actions={<RelationActions icons={2} answers member={member} />}
             onPress={() => openProfile(member)}
           />
         ))}

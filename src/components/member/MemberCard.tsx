@@ -1,12 +1,10 @@
 import type { Card as Member } from '@liftkin/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useLargeText } from '../../utils';
+import { StyleSheet } from 'react-native';
+import { useLargeText, useRoomy } from '../../utils';
 import { Avatar, Card, Row, ScoreRing, Stack, Text, Touchable } from '../ui';
 import { MemberTags } from './MemberTags';
 import { SlotStrip } from './SlotStrip';
-
-const ROOMY_WIDTH = 375;
 
 interface Props {
   member: Member;
@@ -21,9 +19,8 @@ interface Props {
 }
 
 export function MemberCard({ member, subtitle, hero, compact, onPress, children }: Props) {
-  const { width } = useWindowDimensions();
   const largeText = useLargeText();
-  const roomy = !compact && !largeText && width >= ROOMY_WIDTH;
+  const roomy = useRoomy() && !compact;
   const size = roomy ? 60 : 48;
 
   const head = (

@@ -23,6 +23,8 @@ export function NotificationRow({ item, ...row }: Props) {
       icon={ICONS[item.kind]}
       leading={<Avatar person={item.actor} size={38} />}
       title={wordingOf(item)}
+      titleVariant="body"
+      trailing={null}
       subtitle={formatAgo(item.createdAt)}
       {...row}
     />

@@ -23,7 +23,8 @@ export function Notifications() {
   useMarkSeen(useUnseen().filter(isOnScreen));
   useEffect(() => (foreground ? push.onNotification(setLatest) : undefined), [foreground, push]);
 
-  if (latest && isOnScreen(latest)) dismiss();
+  // A warning has a sheet of its own.
+  if (latest && (isOnScreen(latest) || latest.kind === 'warning')) dismiss();
 
   return (
     <>

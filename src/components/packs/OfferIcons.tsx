@@ -2,19 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, MoreMenu } from '../ui';
 import type { Offer } from './useRelationOffers';
 
-const ROOM = 2;
-
 interface Props {
   offers: Offer[];
+  room: 1 | 2;
   name: string;
   /** Fills the main button, for an offer that is waiting on the viewer. */
   stressed: boolean;
 }
 
 /** Offers as icon buttons, with those that don't fit a row behind a menu. */
-export function OfferIcons({ offers, name, stressed }: Props) {
+export function OfferIcons({ offers, room, name, stressed }: Props) {
   const { t } = useTranslation();
-  const shown = offers.length > ROOM ? offers.slice(0, ROOM - 1) : offers;
+  const shown = offers.length > room ? offers.slice(0, 1) : offers;
   const labelOf = (action: string) => t('packs.actionOn', { action, name });
 
   return (
@@ -27,7 +26,7 @@ export function OfferIcons({ offers, name, stressed }: Props) {
           variant={main && stressed ? 'primary' : 'secondary'}
         />
       ))}
-      {offers.length > shown.length && (
+      {offers.length > room && room > 1 && (
         <MoreMenu
           title={name}
           label={labelOf(t('packs.actions.more'))}

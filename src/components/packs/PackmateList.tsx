@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenProfile } from '../../navigation/hooks';
 import { itemsOf } from '../../queries/core';
 import { usePack } from '../../queries/packs';
-import { dotted, formatShortDate, matchesSearch } from '../../utils';
+import { formatShortDate, matchesSearch } from '../../utils';
 import { MemberRow } from '../member';
 import { Note, PagedList, SearchField } from '../ui';
 import { EmptyPack } from './EmptyPack';
@@ -36,12 +36,12 @@ export function PackmateList() {
       renderItem={member => (
         <MemberRow
           member={member}
-          subtitle={dotted(
-            t('match.short', { score: member.match.score }),
-            member.relation.state === 'packmate' &&
-              t('packs.since', { date: formatShortDate(member.relation.since) }),
-          )}
-          actions={<RelationActions compact member={member} />}
+          subtitle={
+            'since' in member.relation
+              ? t('packs.since', { date: formatShortDate(member.relation.since) })
+              : undefined
+          }
+          actions={<RelationActions icons={2} member={member} />}
           onPress={() => openProfile(member)}
         />
       )}

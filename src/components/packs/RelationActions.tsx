@@ -9,14 +9,14 @@ import { useRelationOffers, type RelationOptions } from './useRelationOffers';
 
 interface Props extends RelationOptions {
   member: Card;
-  /** Icon buttons, for the end of a row. */
-  compact?: boolean;
+  /** At the end of a row: how many icon buttons there is room for. */
+  icons?: 1 | 2;
   /** A button to stand before the others. */
   children?: ReactNode;
 }
 
 /** How the viewer stands with a member and what they can do next, wherever that member appears. */
-export function RelationActions({ member, compact, children, ...options }: Props) {
+export function RelationActions({ member, icons, children, ...options }: Props) {
   const { t } = useTranslation();
   const [removal, askToRemove] = useSheet();
   const { offers, remove } = useRelationOffers(member, options, askToRemove);
@@ -24,8 +24,9 @@ export function RelationActions({ member, compact, children, ...options }: Props
 
   return (
     <>
-      {compact ? (
+      {icons ? (
         <OfferIcons
+          room={icons}
           offers={offers}
           name={member.displayName}
           stressed={member.relation.state === 'incoming'}

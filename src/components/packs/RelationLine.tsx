@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hand from 'lucide-react-native/icons/hand';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { firstName, formatShortDate } from '../../utils';
+import { formatShortDate } from '../../utils';
 import { IconLine } from '../ui';
 
 const ICONS = { outgoing: Clock, incoming: Hand, packmate: Users };
@@ -12,7 +12,7 @@ interface Props {
   member: Card;
 }
 
-export function RelationLine({ member: { displayName, relation } }: Props) {
+export function RelationLine({ member: { relation } }: Props) {
   const { t } = useTranslation();
   if (relation.state === 'none') return null;
 
@@ -20,7 +20,7 @@ export function RelationLine({ member: { displayName, relation } }: Props) {
 
   return (
     <IconLine small icon={ICONS[relation.state]}>
-      {t(`packs.states.${relation.state}`, { name: firstName(displayName), date })}
+      {t(`packs.states.${relation.state}`, { date })}
     </IconLine>
   );
 }

@@ -1,11 +1,12 @@
 import type { Person } from '@liftkin/domain';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useUnblock } from '../../queries/safety';
 import { firstName } from '../../utils';
 import { MemberRow } from '../member';
-import { Button, ConfirmSheet, IconButton, useSheet } from '../ui';
+import { ConfirmSheet, MoreMenu, useSheet } from '../ui';
 
 interface Props {
   person: Person;
@@ -18,20 +19,21 @@ export function BlockedRow({ person }: Props) {
   const [sheet, ask] = useSheet();
   const { id: memberId, displayName: name } = person;
 
+  const actions = [
+    { label: t('safety.unblock.action'), icon: Undo2, onPress: ask },
+    {
+      label: t('safety.report.title'),
+      icon: Flag,
+      onPress: () => navigation.navigate('Report', { kind: 'member', memberId, name }),
+    },
+  ];
+
   return (
     <>
       <MemberRow
         member={person}
         actions={
-          <>
-            <Button small label={t('safety.unblock.action')} variant="secondary" onPress={ask} />
-            <IconButton
-              icon={Flag}
-              label={t('safety.report.action', { name })}
-              tone="soft"
-              onPress={() => navigation.navigate('Report', { kind: 'member', memberId, name })}
-            />
-          </>
+          <MoreMenu title={name} label={t('safety.blocked.options', { name })} actions={actions} />
         }
       />
       <ConfirmSheet

@@ -11,12 +11,12 @@ export const attendeesOf = ({ host, invites }: Session) => (host ? [host, ...inv
 
 export const asPerson = (attendee: Attendee): Person => ({ ...attendee, id: attendee.userId });
 
-/** "Maya", "Maya and Ade" or "Maya and 2 others" */
-export function fewNames(people: readonly { displayName: string }[]) {
+/** "Maya", "Maya and Ade" or "Maya +2" */
+function fewNames(people: readonly { displayName: string }[]) {
   const names = people.map(person => firstName(person.displayName));
   if (names.length <= MOST_NAMED) return formatList(names);
 
-  return formatList([...names.slice(0, 1), t('sessions.others', { count: names.length - 1 })]);
+  return t('sessions.andOthers', { name: names[0] ?? '', count: names.length - 1 });
 }
 
 /** "with Maya", or nothing for someone who trains alone. */

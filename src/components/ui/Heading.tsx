@@ -1,8 +1,8 @@
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** A title longer than this, such as a gym's full name, is set smaller. */
-const LONG_TITLE = 32;
+/** A long title, such as a gym's full name, is set smaller. So is one with a long word. */
+const LONG_TITLE = /.{33}|\S{14}/;
 
 interface Props {
   title: string;
@@ -24,7 +24,7 @@ export function Heading({ title, eyebrow, subtitle, center }: Props) {
         <Text
           role="heading"
           aria-level={1}
-          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+          variant={LONG_TITLE.test(title) ? 'heading' : 'title'}
           center={center}
         >
           {title}

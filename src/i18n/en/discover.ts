@@ -18,7 +18,7 @@ export const discover = {
     goals: 'Goals',
     levels: 'Levels',
     distance: 'Distance',
-    sharedTimes: 'Only people who train when I do',
+    sharedTimes: 'Trains when I do',
     clear: 'Clear all',
     apply: 'Show matches',
   },
@@ -52,7 +52,7 @@ export const discover = {
   skips: {
     title: 'Skipped',
     open: 'People you skipped',
-    body: 'They stay out of Discover for {{days}} days, and aren’t told.',
+    body: 'Hidden from Discover for {{days}} days.',
     until: 'Until {{date}}',
     bringBack: 'Bring back',
     bringBackName: 'Bring back {{name}}',

@@ -1,6 +1,7 @@
 export const gyms = {
   offline: 'Checking in needs a connection',
   away: '{{distance}} away',
+  rightHere: 'Right here',
   eyebrow: 'Gym',
   here: '{{count}} here now',
   save: 'Save {{gym}}',

@@ -12,21 +12,23 @@ export const home = {
   },
   checkIn: {
     title: 'At the gym?',
-    body: 'Check in to see who else is training right now.',
+    body: 'See who else is training right now.',
   },
   favorites: {
     title: 'Favourite gyms',
     find: 'Find a gym',
-    first: 'Save your gym for one-tap check-ins',
+    first: 'Save your gym',
     checkInAt: 'Check in at {{gym}}',
   },
   sessions: {
     title: 'Up next',
     all: 'All sessions',
-    none: { title: 'Nothing planned yet', body: 'A time in the diary gets you through the door' },
+    none: { title: 'Nothing planned yet', body: 'Put a session in the diary' },
   },
   requests: 'Pack requests',
+
   matches: {
+    title: 'Matches',
     more: 'See more',
     peers: 'Best matches at your level',
     helpers: 'Happy to help beginners',

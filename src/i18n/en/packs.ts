@@ -5,10 +5,10 @@ export const packs = {
   tabs: { members: 'Members', incoming: 'Incoming', outgoing: 'Outgoing' },
   search: 'Search your pack',
   noMatch: 'Nobody in your pack is called “{{search}}”.',
-  since: 'since {{date}}',
+  since: 'Since {{date}}',
   states: {
     outgoing: 'Requested',
-    incoming: '{{name}} wants to join your pack',
+    incoming: 'Wants to join',
     packmate: 'In your pack since {{date}}',
   },
   actions: {

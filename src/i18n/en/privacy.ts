@@ -32,7 +32,7 @@ export const privacy = {
   },
   preview: {
     title: 'How others see you',
-    onlookers: { stranger: 'A stranger', gymGoer: 'At your gym', packmate: 'A packmate' },
+    onlookers: { stranger: 'Stranger', gymGoer: 'Same gym', packmate: 'Packmate' },
     unseen: 'They don’t come across you',
     discover: {
       yes: 'Can find you in Discover, with a rough distance',

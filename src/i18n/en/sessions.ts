@@ -2,8 +2,7 @@ export const sessions = {
   title: 'Sessions',
   untitled: 'Workout',
   with: 'with {{names}}',
-  others_one: '{{count}} other',
-  others_other: '{{count}} others',
+  andOthers: '{{name}} +{{count}}',
   standing: {
     going: 'Going',
     declined: 'Can’t go',
