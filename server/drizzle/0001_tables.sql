@@ -311,7 +311,7 @@ CREATE INDEX "favorite_gyms_gym" ON "favorite_gyms" USING btree ("gym_id","membe
 CREATE INDEX "gyms_point" ON "gyms" USING gist ("point");--> statement-breakpoint
 CREATE INDEX "gyms_name" ON "gyms" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "gyms_creator" ON "gyms" USING btree ("created_by","created_at") WHERE created_by is not null;--> statement-breakpoint
-CREATE INDEX "members_nearby" ON "members" USING btree ("cell","signature","birth_date","helps_beginners","id") WHERE cell is not null and visibility = 'everyone' and discoverable_by = 'everyone';--> statement-breakpoint
+CREATE INDEX "members_nearby" ON "members" USING btree ("cell","signature","birth_date","helps_beginners","discoverable_by","id") WHERE cell is not null and visibility = 'everyone';--> statement-breakpoint
 CREATE INDEX "members_photo" ON "members" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
 CREATE INDEX "decisions_in_order" ON "decisions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "decisions_moderator" ON "decisions" USING btree ("moderator_id");--> statement-breakpoint

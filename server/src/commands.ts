@@ -27,12 +27,12 @@ type Command = (
 
 const MOST_ROWS_NAMED = 10;
 
-async function withDatabase(env: NodeJS.ProcessEnv, work: (db: Db) => Promise<void>) {
+async function withDatabase<Result>(env: NodeJS.ProcessEnv, work: (db: Db) => Promise<Result>) {
   const db = connect(readDatabaseUrl(env), createLog('silent'));
 
   try {
     await migrate(db);
-    await work(db);
+    return await work(db);
   } finally {
     await db.$client.end();
   }
@@ -92,13 +92,11 @@ const testMail: Command = async (email, env, say) => {
 };
 
 const deleteAccount: Command = async (email, env, say) => {
+  const viewer = await withDatabase(env, db => accountOf(db, email));
   const { server } = await openServer(env);
 
   try {
-    await deleteMe(
-      { ...server.context(), viewer: await accountOf(server.db, email), signInId: randomUUID() },
-      {},
-    );
+    await deleteMe({ ...server.context(), viewer, signInId: randomUUID() }, {});
     say(`The account of ${email} is deleted.`);
   } finally {
     await server.close();

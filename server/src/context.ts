@@ -19,10 +19,17 @@ export type Member = Account & {
   >;
 };
 
+export interface Delivery {
+  rooms: string[];
+  except: string[];
+  event: keyof ServerEvents;
+  payload: Parameters<ServerEvents[keyof ServerEvents]>;
+}
+
 export type Sockets = Server<
   Record<ClientEvent, (...args: unknown[]) => void>,
   ServerEvents,
-  object,
+  { deliveries: (batch: Delivery[]) => void },
   { memberId: string }
 >;
 
@@ -31,6 +38,7 @@ export interface Context {
   db: Db;
   now: Date;
   sockets: Sockets;
+  relay(delivery: Delivery): Promise<unknown>;
   mailer: Mailer;
   limiter: RateLimiter;
   settings: Settings;

@@ -4,6 +4,7 @@ import type { Clock, Context } from './context';
 import type { Database } from './db/connect';
 import { createApp } from './http/app';
 import { createRateLimiter } from './http/rateLimiter';
+import { createRelay } from './live/relay';
 import { createSockets, serveSockets } from './live/sockets';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -22,6 +23,7 @@ export type LiftkinServer = ReturnType<typeof createServer>;
 
 export function createServer({ http, db, mailer, clock, log, settings }: Parts) {
   const sockets = createSockets(http, db.$client, log);
+  const relay = createRelay(sockets);
   const limiter = createRateLimiter(db.$client);
   const unfinished = new Set<Promise<unknown>>();
 
@@ -34,7 +36,7 @@ export function createServer({ http, db, mailer, clock, log, settings }: Parts) 
   };
 
   function context(): Context {
-    return { db, now: clock(), sockets, mailer, limiter, settings, log, afterCommit };
+    return { db, now: clock(), sockets, relay, mailer, limiter, settings, log, afterCommit };
   }
 
   /** Resolves once every change so far has been announced. */

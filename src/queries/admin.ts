@@ -18,9 +18,9 @@ export function useDecide({ target, gym, reportIds }: Case, onDecided: () => voi
     const [id, ...alsoIds] = reportIds;
 
     if (action === 'unsuspend')
-      return target && api.call('moderateMember', { id: target.id, action, reason });
+      {return target && api.call('moderateMember', { id: target.id, action, reason });}
     if (action === 'unhide_gym')
-      return gym && api.call('moderateGym', { id: gym.id, action, reason });
+      {return gym && api.call('moderateGym', { id: gym.id, action, reason });}
 
     return id && api.call('resolveReport', { id, alsoIds, action, reason });
   }

@@ -46,7 +46,7 @@ export function useKeepThreads(conversations: Conversation[] | undefined, count:
     for (const conversation of conversations?.slice(0, count) ?? []) {
       const options = threadOptions(api, conversation);
       if (isBehind(client.getQueryData(options.queryKey), conversation))
-        void client.prefetchQuery(options);
+        {void client.prefetchQuery(options);}
     }
   }, [api, client, conversations, count]);
 }

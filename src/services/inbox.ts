@@ -66,7 +66,7 @@ export function createInbox(api: Api, credentials: Credentials, notifier: Notifi
 
     // A closed app has no other way to learn that a reminder no longer holds.
     if (fresh.some(({ sessionId }) => sessionId))
-      await schedule(signIn, await fetchUpcomingSessions(api));
+      {await schedule(signIn, await fetchUpcomingSessions(api));}
   }
 
   return {

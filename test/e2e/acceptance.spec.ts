@@ -55,7 +55,7 @@ test('2. Onboarding is saved', async ({ town, openPhone }) => {
   await expect(phone.field('About you (optional)')).toHaveValue('Marathon in May');
   await expect(phone.text(/^Born 1 May 1999/)).toBeVisible();
   for (const option of ['Endurance', 'Advanced', 'Early', 'Late'])
-    await expect(phone.option(option)).toBeChecked();
+    {await expect(phone.option(option)).toBeChecked();}
 
   await phone.button('Back').click();
   await phone.button(/^Privacy Who/).click();
@@ -114,7 +114,7 @@ test('6. Match score', async ({ town, openPhone }) => {
   await phone.group('Ben').getByRole('img', { name: 'Match score 70' }).click();
 
   for (const points of [/^40 \/ 40$/, /^0 \/ 30$/, /^30 \/ 30$/])
-    await expect(phone.text(points)).toBeVisible();
+    {await expect(phone.text(points)).toBeVisible();}
 });
 
 test('7. Mutual requests', async ({ town, openPhone }) => {

@@ -159,5 +159,5 @@ test('no log line holds a token, code, address, coordinate or message, even abou
     world.mailsTo(vera)[0].code,
     SECRETS.message,
   ])
-    expect(log).not.toContain(secret);
+    {expect(log).not.toContain(secret);}
 });

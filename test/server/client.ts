@@ -20,7 +20,7 @@ export function apiClient(baseURL, accessToken = () => undefined) {
     });
 
     if (status >= 400)
-      throw Object.assign(new Error(data.error.message), { status, ...data.error });
+      {throw Object.assign(new Error(data.error.message), { status, ...data.error });}
     return data || undefined;
   });
 }
@@ -29,7 +29,7 @@ export function apiClient(baseURL, accessToken = () => undefined) {
 export async function refusalOf(call) {
   const [outcome] = await Promise.allSettled([call]);
   if (outcome.status === 'fulfilled')
-    throw new Error(`Not refused: ${JSON.stringify(outcome.value)}`);
+    {throw new Error(`Not refused: ${JSON.stringify(outcome.value)}`);}
   if (!outcome.reason.code) throw outcome.reason;
 
   return { ...outcome.reason, message: outcome.reason.message };

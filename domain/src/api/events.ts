@@ -37,7 +37,7 @@ export interface Receipt {
   seq: number;
 }
 
-/** What the server emits. Messages and receipts also go to their author's own devices. */
+/** What the server emits. Messages and receipts also go to their author's other devices. */
 export interface ServerEvents {
   'message:new': (message: Message) => void;
   'message:delivered': (receipt: Receipt) => void;

@@ -1,4 +1,4 @@
-import { isAdult, lastBirthDateAged, LIMITS } from '@liftkin/domain';
+import { lastBirthDateAged, LIMITS } from '@liftkin/domain';
 import type { Member } from '../context';
 import { param } from '../db/queries';
 
@@ -9,10 +9,12 @@ export const NOW = param('now');
 
 /** The values to run a query with when it uses any condition of this area. */
 export function sight({ viewer, now }: { viewer: Pick<Member, 'id' | 'birthDate'>; now: Date }) {
+  const lastAdultBirthDate = lastBirthDateAged(LIMITS.age.adult, now);
+
   return {
     viewerId: viewer.id,
-    viewerIsAdult: isAdult(viewer.birthDate, now),
-    lastAdultBirthDate: lastBirthDateAged(LIMITS.age.adult, now),
+    viewerIsAdult: viewer.birthDate <= lastAdultBirthDate,
+    lastAdultBirthDate,
     now,
   };
 }

@@ -1,6 +1,7 @@
 import { ONBOARDED, type Access } from '@liftkin/domain';
-import { asc, inArray } from 'drizzle-orm';
+import { asc, sql } from 'drizzle-orm';
 import { transact, type Account, type Call, type Context, type Member } from '../context';
+import { param, prepared } from '../db/queries';
 import { members } from '../db/schema';
 import { Refusal } from '../refusal';
 
@@ -38,14 +39,16 @@ export function requireAccess(account: Account, access: Exclude<Access, 'public'
 }
 
 /** Always locking in id order is what keeps two changes between the same people from deadlocking. */
-export function lockMembers({ db }: Context, ids: string[]) {
-  return db
+const lockedMembers = prepared('lockedMembers', db =>
+  db
     .select()
     .from(members)
-    .where(inArray(members.id, ids))
+    .where(sql`${members.id} = any(${param('ids')})`)
     .orderBy(asc(members.id))
-    .for('no key update');
-}
+    .for('no key update'),
+);
+
+export const lockMembers = ({ db }: Context, ids: string[]) => lockedMembers(db).execute({ ids });
 
 /**
  * A transaction in which nothing else changes the caller or these others. The caller is read

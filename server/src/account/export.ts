@@ -1,102 +1,122 @@
 import { cellCentre, routes } from '@liftkin/domain';
-import { eq, or } from 'drizzle-orm';
+import { eq, getTableColumns, or } from 'drizzle-orm';
+import { allKeyed, mapValues, pick } from 'es-toolkit';
+import { VIEWER } from '../access/sight';
 import type { Account, Call } from '../context';
 import type { Db } from '../db/connect';
-import * as table from '../db/schema';
+import { prepared } from '../db/queries';
+import {
+  blocks,
+  checkIns,
+  deviceTokens,
+  favoriteGyms,
+  gyms,
+  messages,
+  notifications,
+  packLinks,
+  packRequests,
+  reports,
+  sessionInvites,
+  sessions,
+  signIns,
+  skips,
+} from '../db/schema';
 import { gymLabelColumns } from '../gyms/view';
 import { getMe } from '../members/profile';
 
 /* Other members appear by id alone, and nothing here reveals a decline or someone else's block. */
 
-async function gymData(db: Db, id: string) {
-  const { checkIns, favoriteGyms, gyms } = table;
-  const { status, startedAt, endsAt, endedAt } = checkIns;
-
-  return {
-    favoriteGyms: await db
+const LISTS = {
+  favoriteGyms: db =>
+    db
       .select({ ...gymLabelColumns, savedAt: favoriteGyms.createdAt })
       .from(favoriteGyms)
       .innerJoin(gyms, eq(gyms.id, favoriteGyms.gymId))
-      .where(eq(favoriteGyms.memberId, id)),
-    addedGyms: await db.select(gymLabelColumns).from(gyms).where(eq(gyms.createdBy, id)),
-    checkIns: await db
-      .select({ gym: gyms.name, status, startedAt, endsAt, endedAt })
+      .where(eq(favoriteGyms.memberId, VIEWER)),
+
+  addedGyms: db => db.select(gymLabelColumns).from(gyms).where(eq(gyms.createdBy, VIEWER)),
+
+  checkIns: db =>
+    db
+      .select({
+        gym: gyms.name,
+        ...pick(getTableColumns(checkIns), ['status', 'startedAt', 'endsAt', 'endedAt']),
+      })
       .from(checkIns)
       .innerJoin(gyms, eq(gyms.id, checkIns.gymId))
-      .where(eq(checkIns.memberId, id)),
-  };
-}
+      .where(eq(checkIns.memberId, VIEWER)),
 
-async function peopleData(db: Db, id: string) {
-  const { blocks, packLinks, packRequests, reports, skips } = table;
-  const { fromId, toId } = packRequests;
-
-  return {
-    pack: await db
+  pack: db =>
+    db
       .select()
       .from(packLinks)
-      .where(or(eq(packLinks.memberA, id), eq(packLinks.memberB, id))),
-    requests: await db
-      .select({ fromId, toId, createdAt: packRequests.createdAt })
+      .where(or(eq(packLinks.memberA, VIEWER), eq(packLinks.memberB, VIEWER))),
+
+  requests: db =>
+    db
+      .select(pick(getTableColumns(packRequests), ['fromId', 'toId', 'createdAt']))
       .from(packRequests)
-      .where(or(eq(fromId, id), eq(toId, id))),
-    skips: await db.select().from(skips).where(eq(skips.memberId, id)),
-    blocks: await db.select().from(blocks).where(eq(blocks.blockerId, id)),
-    reports: await db
-      .select({ reason: reports.reason, note: reports.note, createdAt: reports.createdAt })
+      .where(or(eq(packRequests.fromId, VIEWER), eq(packRequests.toId, VIEWER))),
+
+  skips: db => db.select().from(skips).where(eq(skips.memberId, VIEWER)),
+
+  blocks: db => db.select().from(blocks).where(eq(blocks.blockerId, VIEWER)),
+
+  reports: db =>
+    db
+      .select(pick(getTableColumns(reports), ['reason', 'note', 'createdAt']))
       .from(reports)
-      .where(eq(reports.reporterId, id)),
-  };
-}
+      .where(eq(reports.reporterId, VIEWER)),
 
-async function activityData(db: Db, id: string) {
-  const { deviceTokens, gyms, messages, notifications, sessionInvites, sessions, signIns } = table;
-  const { hostId, startsAt, durationMin, focus, status } = sessions;
+  messages: db =>
+    db.select().from(messages).where(eq(messages.senderId, VIEWER)).orderBy(messages.sentAt),
 
-  return {
-    messages: await db
-      .select()
-      .from(messages)
-      .where(eq(messages.senderId, id))
-      .orderBy(messages.sentAt),
-    sessions: await db
+  sessions: db =>
+    db
       .select({
-        hostId,
+        ...pick(getTableColumns(sessions), [
+          'hostId',
+          'startsAt',
+          'durationMin',
+          'focus',
+          'status',
+        ]),
         gym: gyms.name,
-        startsAt,
-        durationMin,
-        focus,
-        status,
         reply: sessionInvites.reply,
       })
       .from(sessionInvites)
       .innerJoin(sessions, eq(sessions.id, sessionInvites.sessionId))
       .innerJoin(gyms, eq(gyms.id, sessions.gymId))
-      .where(eq(sessionInvites.memberId, id)),
-    notifications: await db
-      .select({ kind: notifications.kind, createdAt: notifications.createdAt })
+      .where(eq(sessionInvites.memberId, VIEWER)),
+
+  notifications: db =>
+    db
+      .select(pick(getTableColumns(notifications), ['kind', 'createdAt']))
       .from(notifications)
-      .where(eq(notifications.memberId, id)),
-    devices: await db
+      .where(eq(notifications.memberId, VIEWER)),
+
+  devices: db =>
+    db
       .select({ platform: deviceTokens.platform, signedInUntil: signIns.expiresAt })
       .from(signIns)
       .leftJoin(deviceTokens, eq(deviceTokens.signInId, signIns.id))
-      .where(eq(signIns.memberId, id)),
-  };
-}
+      .where(eq(signIns.memberId, VIEWER)),
+} satisfies Record<string, (db: Db) => unknown>;
+
+const lists = mapValues(LISTS, (build, name) =>
+  prepared<{ execute(values: { viewerId: string }): Promise<unknown> }>(`export ${name}`, build),
+);
 
 export async function exportMyData(call: Call<Account>) {
   const { db, viewer } = call;
   await call.limiter.spend('exports', viewer.id);
 
-  return {
+  return allKeyed({
     exportedAt: call.now,
-    profile: routes.getMe.output.parse(await getMe(call)),
+    profile: getMe(call).then(me => routes.getMe.output.parse(me)),
     joinedAt: viewer.createdAt,
     lastActiveAt: viewer.lastActiveAt,
     areaCentre: viewer.cell === null ? null : cellCentre(viewer.cell),
-    ...(await gymData(db, viewer.id)),
-    ...(await peopleData(db, viewer.id)),
-    ...(await activityData(db, viewer.id)),
-  };
+    ...mapValues(lists, list => list(db).execute({ viewerId: viewer.id })),
+  });
 }

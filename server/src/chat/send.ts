@@ -1,4 +1,4 @@
-import { message as messageSchema, type EventInput } from '@liftkin/domain';
+import { message as messageSchema, type EventInput, type Message } from '@liftkin/domain';
 import { eq, sql } from 'drizzle-orm';
 import { mayPost, participantIds } from '../access/conversations';
 import { NOW, sight, VIEWER } from '../access/sight';
@@ -8,7 +8,7 @@ import type { Call } from '../context';
 import { param, prepared, present } from '../db/queries';
 import { conversations, members, messages } from '../db/schema';
 import { errorCode } from '../failures';
-import { emitTo } from '../live/rooms';
+import { memberRoom } from '../live/rooms';
 import { notifyOfMessage } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { requireReadable, selectMessages } from './history';
@@ -73,17 +73,25 @@ async function findEarlierCopy(call: Call, { id, conversationId }: Draft) {
   throw new Refusal('conflict', 'That message couldn’t be sent.');
 }
 
-export async function sendMessage(call: Call, draft: Draft) {
+export async function sendMessage(call: Call, draft: Draft, except: string[] = []) {
   const stored = await tryToStore(call, draft);
   if (!stored) return { message: messageSchema.parse(await findEarlierCopy(call, draft)) };
 
-  const message = messageSchema.parse({
-    ...draft,
-    ...stored,
+  const { id, conversationId, body } = draft;
+  const { seq, senderName, audienceIds } = stored;
+  const message: Message = {
+    id,
+    conversationId,
+    seq,
     senderId: call.viewer.id,
-    sentAt: call.now,
-  });
-  emitTo(call, stored.audienceIds, 'message:new', message);
+    senderName,
+    body,
+    sentAt: call.now.toISOString(),
+  };
+
+  call.afterCommit(({ relay }) =>
+    relay({ rooms: audienceIds.map(memberRoom), except, event: 'message:new', payload: [message] }),
+  );
 
   return { message };
 }

@@ -2,7 +2,7 @@ import { judgeCheckIn, LIMITS, metresBetween, type Parsed, type Position } from 
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, getTableColumns, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { announceAtGym } from '../access/onlookers';
-import { sight, VIEWER } from '../access/sight';
+import { NOW, sight, VIEWER } from '../access/sight';
 import { isOnboarded, transactWith } from '../access/standing';
 import { isActiveCheckIn } from '../access/ties';
 import type { Call, Context } from '../context';
@@ -38,20 +38,34 @@ function announce(context: Context, member: Call['viewer'], gymId: string) {
   refresh(context, [member.id], 'gyms');
 }
 
+const ENDED = { endedAt: sql`least(${checkIns.endsAt}, ${NOW})` };
+
 export async function endCheckIns(context: Context, which: SQL) {
   const ended = await context.db
     .update(checkIns)
-    .set({ endedAt: sql`least(${checkIns.endsAt}, ${context.now})` })
+    .set(ENDED)
     .from(members)
     .where(and(eq(members.id, checkIns.memberId), isNull(checkIns.endedAt), which))
-    .returning({ gymId: checkIns.gymId, member: getTableColumns(members) });
+    .returning({ gymId: checkIns.gymId, member: getTableColumns(members) })
+    .execute({ now: context.now });
 
   for (const { member, gymId } of ended) {
     if (isOnboarded(member)) announce(context, member, gymId);
   }
 }
 
-export const checkOut = (call: Call) => endCheckIns(call, eq(checkIns.memberId, call.viewer.id));
+const endOwnCheckIn = prepared('endOwnCheckIn', db =>
+  db
+    .update(checkIns)
+    .set(ENDED)
+    .where(and(eq(checkIns.memberId, VIEWER), isNull(checkIns.endedAt)))
+    .returning({ gymId: checkIns.gymId }),
+);
+
+export async function checkOut(call: Call) {
+  const [ended] = await endOwnCheckIn(call.db).execute(sight(call));
+  if (ended) announce(call, call.viewer, ended.gymId);
+}
 
 export async function checkIn(call: Call, input: Parsed<'checkIn'>) {
   const gym = await requireGym(call, input.gymId);

@@ -13,7 +13,10 @@ type Search = Parsed<'searchGyms'>;
 
 const hasWord = (word: string) => like(gyms.searchName, `%${word.replace(/[%_]/g, '\\$&')}%`);
 
-/** Not prepared: whether the name or the place is the better index depends on the words. */
+/**
+ * Not prepared: whether the name or the place is the better index depends on the words. With no
+ * position the order is by id, which lets a common word stop at one page instead of sorting them all.
+ */
 async function findIds({ db }: Call, search: Search, offset: number) {
   const words = wordsOf(search.q ?? '');
   if (search.q && words.length === 0) return [];
@@ -28,7 +31,7 @@ async function findIds({ db }: Call, search: Search, offset: number) {
     .where(
       and(isListed, ...words.map(hasWord), point && radius ? isWithin(radius, point) : undefined),
     )
-    .orderBy(...(point ? [metresFrom(point)] : [gyms.searchName, gyms.id]))
+    .orderBy(point ? metresFrom(point) : gyms.id)
     .limit(PAGE_LIMIT)
     .offset(offset);
 

@@ -16,8 +16,8 @@ export function emitTo<Event extends keyof ServerEvents>(
   // Socket.IO reads "no rooms" as "everyone".
   if (memberIds.length === 0) return;
 
-  context.afterCommit(({ sockets }) =>
-    sockets.to(memberIds.map(memberRoom)).emit(event, ...payload),
+  context.afterCommit(({ relay }) =>
+    relay({ rooms: memberIds.map(memberRoom), except: [], event, payload }),
   );
 }
 

@@ -63,7 +63,8 @@ function serve(
     });
   }
 
-  answer('message:send', sendMessage);
+  // The socket that sent a message gets it in the ack, and so not as an event too.
+  answer('message:send', (call, draft) => sendMessage(call, draft, [socket.id]));
   answer('message:delivered', markDelivered);
   answer('message:read', markRead);
   answer('watch', (_call, { ids }) => watch(socket, ids));

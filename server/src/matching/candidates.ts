@@ -75,31 +75,32 @@ function topOf(db: Db, pool: SQL) {
     .limit(PAGE_LIMIT);
 }
 
-/** Those in the given cells whom anyone may find. The pool comes from the `members_nearby` index alone. */
+const fellowSaverIds = sql`
+  select ${favoriteGyms.memberId} from ${favoriteGyms} where ${favoriteGyms.gymId} = any(${viewerFavoriteIds})`;
+
+/** Those in the given cells. The pool comes from the `members_nearby` index alone. */
 export const nearbyCandidates = prepared('nearbyCandidates', db =>
   topOf(
     db,
     sql`
-    select id, score, metres from ${near}, lateral (
-      select ${members.id}, ${score} as score from ${members}
-      where ${members.cell} = near.cell and ${members.signature} between ${param('lowest')} and ${param('highest')}
-        and ${members.visibility} = 'everyone' and ${members.discoverableBy} = 'everyone'
-        and ${isInViewerAgeGroup} and ${helpsIfWanted}
-      offset 0) in_cell`,
+      select id, score, metres from ${near}, lateral (
+        select ${members.id}, ${score} as score from ${members}
+        where ${members.cell} = near.cell
+          and ${members.signature} between ${param('lowest')} and ${param('highest')}
+          and ${members.visibility} = 'everyone' and ${isInViewerAgeGroup} and ${helpsIfWanted}
+          and (${members.discoverableBy} = 'everyone'
+            or ${members.id} in (${fellowSaverIds} union all ${idsAtViewerGym}))
+        offset 0) in_cell`,
   ),
 );
 
-/** Those who share a gym with the viewer. Out of range, only a shared favourite counts. */
-export const gymCandidates = prepared('gymCandidates', db =>
+/** Those outside the given cells who share a favourite gym with the viewer. */
+export const distantCandidates = prepared('distantCandidates', db =>
   topOf(
     db,
     sql`
-    select ${members.id}, ${score} as score, coalesce(near.metres, ${OUT_OF_RANGE}) as metres
-    from ${members} left join ${near} on near.cell = ${members.cell}
-    where ${members.id} = any(array(
-        select ${favoriteGyms.memberId} from ${favoriteGyms} where ${favoriteGyms.gymId} = any(${viewerFavoriteIds})
-        union all ${idsAtViewerGym}))
-      and ${helpsIfWanted}
-      and case when near.cell is null then ${sharesFavorite} else near.cell = any(${param('wantedCells')}) end`,
+      select ${members.id}, ${score} as score, ${OUT_OF_RANGE}::int as metres from ${members}
+      where ${members.id} = any(array(${fellowSaverIds})) and ${helpsIfWanted}
+        and (${members.cell} in (select cell from ${near})) is not true`,
   ),
 );

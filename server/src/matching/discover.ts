@@ -1,12 +1,12 @@
-import { distanceBand, type Parsed } from '@liftkin/domain';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { distanceBand, type DiscoverFilters, type Parsed } from '@liftkin/domain';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { sight } from '../access/sight';
 import type { Call } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { toCard } from '../members/cards';
 import { idleSince } from '../members/presence';
-import { cellTable, gymCandidates, nearbyCandidates, scoreTable } from './candidates';
+import { cellTable, distantCandidates, nearbyCandidates, scoreTable } from './candidates';
 import {
   cellsInRange,
   passesAfter,
@@ -22,28 +22,27 @@ const RANK = z
   .tuple([z.int().min(0).max(100), z.int32(), z.guid()])
   .transform(([score, metres, id]): Rank => ({ score, metres, id }));
 
-async function readUntilFull({ db }: Call, passes: Pass[], values: object) {
+async function readUntilFull({ db }: Call, passes: Pass[], values: object, room = PAGE_LIMIT) {
   const found = [];
 
   for (const { signatures, cells } of passes) {
-    found.push(
-      ...(await nearbyCandidates(db).execute({
-        ...values,
-        ...scoreTable(signatures),
-        ...cellTable(cells),
-      })),
-    );
-    if (found.length >= PAGE_LIMIT) break;
+    if (found.length >= room) break;
+    if (signatures.length === 0 || cells.length === 0) continue;
+
+    const tables = { ...scoreTable(signatures), ...cellTable(cells) };
+    found.push(...(await nearbyCandidates(db).execute({ ...values, ...tables })));
   }
 
   return found;
 }
 
-export async function discover(call: Call, { cursor, ...filters }: Parsed<'discover'>) {
-  const after = readCursor(RANK, cursor) ?? TOP;
+async function findRanked(call: Call, filters: DiscoverFilters, after: Rank) {
   const signatures = wantedSignatures(call.viewer, filters);
   const inRange = cellsInRange(call.viewer);
-  const cells = wantedCells(inRange, filters);
+  const [first, ...wider] = passesAfter(after, {
+    signatures,
+    cells: wantedCells(inRange, filters),
+  });
 
   const values = {
     ...sight(call),
@@ -54,23 +53,27 @@ export async function discover(call: Call, { cursor, ...filters }: Parsed<'disco
     afterId: after.id,
   };
 
-  const [nearby, throughGyms] = await Promise.all([
-    readUntilFull(call, passesAfter(after, { signatures, cells }), values),
-    gymCandidates(call.db).execute({
+  const best = await readUntilFull(call, [first], values);
+  if (best.length >= PAGE_LIMIT) return best;
+
+  const rest = await Promise.all([
+    readUntilFull(call, wider, values, PAGE_LIMIT - best.length),
+    distantCandidates(call.db).execute({
       ...values,
       ...scoreTable(signatures),
       ...cellTable(inRange),
-      wantedCells: cellTable(cells).cells,
     }),
   ]);
 
-  const ranked = sortBy(
-    uniqBy([...nearby, ...throughGyms], row => row.id),
-    [row => -row.score, 'metres', 'id'],
+  return [...best, ...sortBy(rest.flat(), [row => -row.score, 'metres', 'id'])].slice(
+    0,
+    PAGE_LIMIT,
   );
-  const cards = ranked
-    .slice(0, PAGE_LIMIT)
-    .map(row => ({ ...toCard(call, row), distanceBand: distanceBand(row.metres) }));
+}
+
+export async function discover(call: Call, { cursor, ...filters }: Parsed<'discover'>) {
+  const rows = await findRanked(call, filters, readCursor(RANK, cursor) ?? TOP);
+  const cards = rows.map(row => ({ ...toCard(call, row), distanceBand: distanceBand(row.metres) }));
 
   return toPage(cards, last => [last.score, last.metres, last.id]);
 }

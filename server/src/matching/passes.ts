@@ -75,11 +75,10 @@ export function wantedCells(inRange: NearbyCell[], { maxKm = Infinity, band }: D
 }
 
 /** Cuts what lies past `after` into passes. Everyone in a pass ranks before anyone in the next. */
-export function passesAfter(after: Rank, { signatures, cells }: Pass): Pass[] {
-  const [best, ...lower] = uniq(signatures.map(({ score }) => score))
+export function passesAfter(after: Rank, { signatures, cells }: Pass): [Pass, ...Pass[]] {
+  const [best = 0, ...lower] = uniq(signatures.map(({ score }) => score))
     .filter(score => score <= after.score)
     .sort((a, b) => b - a);
-  if (best === undefined) return [];
 
   const unread =
     best === after.score ? cells.filter(({ metres }) => metres >= after.metres) : cells;
@@ -93,5 +92,5 @@ export function passesAfter(after: Rank, { signatures, cells }: Pass): Pass[] {
     { signatures: scoring([best]), cells: further },
     { signatures: scoring(lower.slice(0, NEXT_SCORES)), cells },
     { signatures: scoring(lower.slice(NEXT_SCORES)), cells },
-  ].filter(pass => pass.signatures.length > 0 && pass.cells.length > 0);
+  ];
 }

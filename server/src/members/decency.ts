@@ -38,6 +38,6 @@ export function isObscene(written: string) {
 export function refuseObscenity(fields: Record<string, string | null | undefined>) {
   for (const [field, text] of Object.entries(fields)) {
     if (text && isObscene(text))
-      throw invalidField(field, 'Please keep it clean: other members will read this.');
+      {throw invalidField(field, 'Please keep it clean: other members will read this.');}
   }
 }

@@ -19,7 +19,7 @@ export function TrainTogether({ member }: Props) {
   if (!advice) return null;
 
   if (level !== 'beginner')
-    return <Callout icon={Handshake} title={t('beginners.together.title')} body={advice} />;
+    {return <Callout icon={Handshake} title={t('beginners.together.title')} body={advice} />;}
 
   return member.helpsBeginners ? (
     <Callout

@@ -14,7 +14,7 @@ interface Props extends Line {
   onMenu: (line: Line) => void;
 }
 
-export const Bubble = memo(function Bubble({ conversationId, named, onMenu, ...line }: Props) {
+export const Bubble = memo(({ conversationId, named, onMenu, ...line }: Props) => {
   const { t } = useTranslation();
   const mine = line.progress !== undefined;
   const tone = line.body ? 'default' : 'muted';

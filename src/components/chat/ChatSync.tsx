@@ -17,32 +17,32 @@ const BURST_MS = 200;
 
 const KEPT_THREADS = 8;
 
-function useCourier() {
+function useMessageTraffic() {
   const { live } = useServices();
+  const cache = useCache();
   const client = useQueryClient();
   const store = useAppStore();
 
   useEffect(() => {
-    const onStored = (message: Message) => addToThread(client, message);
-
-    return stopAll(startCourier({ store, live, onStored }), live.on('message:new', onStored));
-  }, [client, live, store]);
-}
-
-function useFreshConversations() {
-  const { live } = useServices();
-  const cache = useCache();
-  const foreground = useForeground();
-
-  useEffect(() => {
     const refresh = coalesced(() => cache.refetch('chats'), BURST_MS);
 
+    function onStored(message: Message) {
+      addToThread(client, message);
+      void refresh();
+    }
+
     return stopAll(
-      live.on('message:new', refresh),
+      startCourier({ store, live, onStored }),
+      live.on('message:new', onStored),
       live.on('message:delivered', refresh),
       live.on('message:read', refresh),
     );
-  }, [cache, live]);
+  }, [cache, client, live, store]);
+}
+
+function useFreshConversations() {
+  const cache = useCache();
+  const foreground = useForeground();
 
   useEffect(() => {
     if (!foreground) return;
@@ -60,7 +60,7 @@ export function ChatSync() {
   const connected = useSignal(live.connected);
   const conversations = useFreshConversations();
 
-  useCourier();
+  useMessageTraffic();
   useKeepThreads(conversations, KEPT_THREADS);
 
   useEffect(() => {

@@ -23,7 +23,7 @@ function usePreview({ id, kind, lastMessage }: Conversation) {
 
   if (draft) return from(t('chat.preview.draft'), draft);
   if (queued)
-    return from(t(`chat.progress.${queued.refusal ? 'refused' : 'sending'}`), queued.body);
+    {return from(t(`chat.progress.${queued.refusal ? 'refused' : 'sending'}`), queued.body);}
   if (!lastMessage) return t(`chat.preview.${kind}`);
 
   const text = lastMessage.body || t('chat.erased');

@@ -15,7 +15,7 @@ interface Props {
   best: boolean;
 }
 
-export const CandidateCard = memo(function CandidateCard({ candidate, best }: Props) {
+export const CandidateCard = memo(({ candidate, best }: Props) => {
   const { t } = useTranslation();
   const openProfile = useOpenProfile();
   const online = useOnline();

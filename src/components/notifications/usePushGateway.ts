@@ -41,6 +41,6 @@ export function usePushGateway() {
 
   useEffect(() => {
     if (sessions && permission === 'granted')
-      push.remindOf(itemsOf(sessions)).catch(crashReports.capture);
+      {push.remindOf(itemsOf(sessions)).catch(crashReports.capture);}
   }, [crashReports, permission, push, sessions]);
 }

@@ -24,7 +24,7 @@ export function useFirstDraft(hints: PlanHints = {}) {
   const { times } = useSuggestedTimes(invitees);
 
   if ([pack, favorites, upcoming].some(query => query.isLoading && !query.isFetched))
-    return undefined;
+    {return undefined;}
 
   return {
     gym: hints.gym ?? favorites.data?.items[0],

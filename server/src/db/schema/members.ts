@@ -74,8 +74,15 @@ export const members = pgTable(
   },
   table => [
     index('members_nearby')
-      .on(table.cell, table.signature, table.birthDate, table.helpsBeginners, table.id)
-      .where(sql`cell is not null and visibility = 'everyone' and discoverable_by = 'everyone'`),
+      .on(
+        table.cell,
+        table.signature,
+        table.birthDate,
+        table.helpsBeginners,
+        table.discoverableBy,
+        table.id,
+      )
+      .where(sql`cell is not null and visibility = 'everyone'`),
     index('members_photo')
       .on(table.photoId)
       .where(sql`photo_id is not null`),

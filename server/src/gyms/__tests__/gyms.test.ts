@@ -31,7 +31,7 @@ test('name search ignores case, accents, punctuation and word order, and has no 
   const town = world.town();
   const { api } = await town.member();
   for (const name of ['Körperformen', 'John & Jane‘s', '100% Fit', 'Mc Fit', 'Große Halle'])
-    await town.gym({ name });
+    {await town.gym({ name });}
 
   const searches = {
     korperformen: ['Körperformen'],
@@ -44,7 +44,7 @@ test('name search ignores case, accents, punctuation and word order, and has no 
   };
 
   for (const [q, names] of Object.entries(searches))
-    expect(namesOf(await api.searchGyms({ q }))).toEqual(names);
+    {expect(namesOf(await api.searchGyms({ q }))).toEqual(names);}
 });
 
 test('a similar name within 150 m is offered in place of a duplicate, and five a day may be added', async () => {
