@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 
-export interface Policy {
+interface Policy {
   title: string;
   sections: { heading: string; paragraphs: string[] }[];
 }

@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance().use(initReactI18next);
+const i18n = createInstance().use(initReactI18next);
 
 void i18n.init({
   lng: 'en',

@@ -17,10 +17,12 @@ export function useDecide({ target, gym, reportIds }: Case, onDecided: () => voi
   async function decide({ action, reason }: Pick<Decision, 'action' | 'reason'>) {
     const [id, ...alsoIds] = reportIds;
 
-    if (action === 'unsuspend')
-      {return target && api.call('moderateMember', { id: target.id, action, reason });}
-    if (action === 'unhide_gym')
-      {return gym && api.call('moderateGym', { id: gym.id, action, reason });}
+    if (action === 'unsuspend') {
+      return target && api.call('moderateMember', { id: target.id, action, reason });
+    }
+    if (action === 'unhide_gym') {
+      return gym && api.call('moderateGym', { id: gym.id, action, reason });
+    }
 
     return id && api.call('resolveReport', { id, alsoIds, action, reason });
   }

@@ -23,7 +23,7 @@ export function usePermission(of: 'location' | 'notifier') {
 }
 
 /** Gives a function that takes one fresh position, prompting if need be. */
-export function useLocate() {
+function useLocate() {
   const { location } = useServices();
   const permission = usePermission('location');
   const client = useQueryClient();

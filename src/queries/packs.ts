@@ -68,6 +68,7 @@ export function useChangeRelation({ id, relation }: Card, { code, onLinked, onCh
         id,
         isPending ? { state: 'outgoing', requestId: request.id } : { state: 'none' },
       );
+      if (!isPending) void cache.refetch('discover');
       if (action !== 'accept') onChanged(action);
     },
   });

@@ -45,8 +45,9 @@ export function useKeepThreads(conversations: Conversation[] | undefined, count:
   useEffect(() => {
     for (const conversation of conversations?.slice(0, count) ?? []) {
       const options = threadOptions(api, conversation);
-      if (isBehind(client.getQueryData(options.queryKey), conversation))
-        {void client.prefetchQuery(options);}
+      if (isBehind(client.getQueryData(options.queryKey), conversation)) {
+        void client.prefetchQuery(options);
+      }
     }
   }, [api, client, conversations, count]);
 }

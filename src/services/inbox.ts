@@ -65,8 +65,9 @@ export function createInbox(api: Api, credentials: Credentials, notifier: Notifi
     }
 
     // A closed app has no other way to learn that a reminder no longer holds.
-    if (fresh.some(({ sessionId }) => sessionId))
-      {await schedule(signIn, await fetchUpcomingSessions(api));}
+    if (fresh.some(({ sessionId }) => sessionId)) {
+      await schedule(signIn, await fetchUpcomingSessions(api));
+    }
   }
 
   return {

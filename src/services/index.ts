@@ -1,2 +1,2 @@
-export { ApiError, hasCode, isOutage } from './ApiError';
+export { hasCode } from './ApiError';
 export { createServices, type Services } from './createServices';

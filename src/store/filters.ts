@@ -2,7 +2,7 @@ import type { DiscoverFilters } from '@liftkin/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const FILTER_NAMES = ['goal', 'level', 'band', 'sharedTimes', 'helpsBeginners'] as const;
-export type FilterName = (typeof FILTER_NAMES)[number];
+type FilterName = (typeof FILTER_NAMES)[number];
 
 export function activeFilters(chosen: DiscoverFilters): FilterName[] {
   return FILTER_NAMES.filter(name => [chosen[name]].flat().some(Boolean));

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { AppStore, RootState } from './createStore';
 
-export type { AppStore, RootState };
+export type { AppStore };
 export { useFlushStore } from './StoreProvider';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();

@@ -6,7 +6,7 @@ import { errorMessage } from './text';
 const refusalWithFields = z.object({ fields: z.record(z.string(), z.string()) });
 
 /** Formik's `validate` for a zod schema: each field gets its first message. */
-export function validateWith(schema: z.ZodType) {
+function validateWith(schema: z.ZodType) {
   return (values: unknown) => {
     const { error } = schema.safeParse(values);
 

@@ -104,7 +104,7 @@ export const aCheckIn = ({ gym = aGym(), ...fields } = {}) => ({
   ...fields,
 });
 
-export const anAttendee = (person = aCard(), reply = 'going') => ({
+const anAttendee = (person = aCard(), reply = 'going') => ({
   userId: person.id,
   displayName: person.displayName,
   photoUrl: person.photoUrl,

@@ -54,8 +54,9 @@ test('2. Onboarding is saved', async ({ town, openPhone }) => {
   await expect(phone.field('Display name')).toHaveValue('Zoë M');
   await expect(phone.field('About you (optional)')).toHaveValue('Marathon in May');
   await expect(phone.text(/^Born 1 May 1999/)).toBeVisible();
-  for (const option of ['Endurance', 'Advanced', 'Early', 'Late'])
-    {await expect(phone.option(option)).toBeChecked();}
+  for (const option of ['Endurance', 'Advanced', 'Early', 'Late']) {
+    await expect(phone.option(option)).toBeChecked();
+  }
 
   await phone.button('Back').click();
   await phone.button(/^Privacy Who/).click();
@@ -113,8 +114,9 @@ test('6. Match score', async ({ town, openPhone }) => {
   await phone.openTab('Discover');
   await phone.group('Ben').getByRole('img', { name: 'Match score 70' }).click();
 
-  for (const points of [/^40 \/ 40$/, /^0 \/ 30$/, /^30 \/ 30$/])
-    {await expect(phone.text(points)).toBeVisible();}
+  for (const points of [/^40 \/ 40$/, /^0 \/ 30$/, /^30 \/ 30$/]) {
+    await expect(phone.text(points)).toBeVisible();
+  }
 });
 
 test('7. Mutual requests', async ({ town, openPhone }) => {

@@ -19,8 +19,9 @@ test('ten messages queued offline and an eleventh typed on reconnecting arrive i
   await phone.goOnline();
   await write(phone, texts[10]);
 
-  for (const each of [other, phone])
-    {await expect(each.button(/^Set \d+$/)).toHaveText(texts.toReversed());}
+  for (const each of [other, phone]) {
+    await expect(each.button(/^Set \d+$/)).toHaveText(texts.toReversed());
+  }
 });
 
 test('a message that reaches a locked phone is delivered, and read only once it is unlocked', async ({

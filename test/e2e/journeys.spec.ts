@@ -25,8 +25,9 @@ test('a first-time gym-goer is led from sign-up to a first packmate', async ({
   await describeTraining(phone, 'Nia', 'General fitness', 'Evening');
   await phone.button('Not sure?').click();
   await phone.shot('start/level-quiz');
-  for (const answer of ['Under six months', 'I’m still learning', 'I’m not sure'])
-    {await phone.option(answer).click();}
+  for (const answer of ['Under six months', 'I’m still learning', 'I’m not sure']) {
+    await phone.option(answer).click();
+  }
   await phone.button('Choose beginner').click();
   await expect(phone.option('Happy to help beginners')).toBeHidden();
   await phone.button('Continue').click();

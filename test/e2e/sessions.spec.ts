@@ -23,8 +23,9 @@ test('from a chat, a sensible session is three taps', async ({ town, openPhone }
     [sam, own],
     [sam, shared],
     [maya, shared],
-  ])
-    {await member.api.addFavorite({ gymId: gym.id });}
+  ]) {
+    await member.api.addFavorite({ gymId: gym.id });
+  }
   const phone = await openPhone(sam);
   await openChat(phone, 'Maya K');
 

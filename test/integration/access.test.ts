@@ -158,6 +158,7 @@ test('no log line holds a token, code, address, coordinate or message, even abou
     vera.tokens.refreshToken,
     world.mailsTo(vera)[0].code,
     SECRETS.message,
-  ])
-    {expect(log).not.toContain(secret);}
+  ]) {
+    expect(log).not.toContain(secret);
+  }
 });

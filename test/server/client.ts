@@ -19,8 +19,9 @@ export function apiClient(baseURL, accessToken = () => undefined) {
       validateStatus: null,
     });
 
-    if (status >= 400)
-      {throw Object.assign(new Error(data.error.message), { status, ...data.error });}
+    if (status >= 400) {
+      throw Object.assign(new Error(data.error.message), { status, ...data.error });
+    }
     return data || undefined;
   });
 }
@@ -28,8 +29,9 @@ export function apiClient(baseURL, accessToken = () => undefined) {
 /** The refusal that a call ends in. It fails the test if the call succeeds. */
 export async function refusalOf(call) {
   const [outcome] = await Promise.allSettled([call]);
-  if (outcome.status === 'fulfilled')
-    {throw new Error(`Not refused: ${JSON.stringify(outcome.value)}`);}
+  if (outcome.status === 'fulfilled') {
+    throw new Error(`Not refused: ${JSON.stringify(outcome.value)}`);
+  }
   if (!outcome.reason.code) throw outcome.reason;
 
   return { ...outcome.reason, message: outcome.reason.message };

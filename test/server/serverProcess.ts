@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 const SERVER_FOLDER = path.join(__dirname, '../../server');
 
-export const TOKEN_SECRET = 'a secret that only tests and benchmarks use';
+const TOKEN_SECRET = 'a secret that only tests and benchmarks use';
 
 export const settingsFor = (databaseUrl: string, smtpPort: number) => ({
   DATABASE_URL: databaseUrl,

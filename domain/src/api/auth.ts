@@ -13,14 +13,14 @@ export const emailAddress = z
   .max(254, NOT_AN_ADDRESS)
   .pipe(z.email(NOT_AN_ADDRESS));
 
-export const newPassword = withLength(z.string('Choose a password.'), LIMITS.password);
+const newPassword = withLength(z.string('Choose a password.'), LIMITS.password);
 
 const givenPassword = z
   .string('Enter your password.')
   .min(1)
   .max(1024, 'That password is too long.');
 
-export const signInCode = z
+const signInCode = z
   .string(NOT_A_CODE)
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.signInCode.digits}}$`), NOT_A_CODE);

@@ -6,7 +6,7 @@ import { noContent, noInput, pageInput, pageOf, type RouteTable } from './route'
 export const REQUEST_STATUSES = ['pending', 'accepted', 'declined', 'cancelled'] as const;
 
 /** A code as someone types it: any case, with or without spaces and dashes. */
-export const typedPackCode = withLength(
+const typedPackCode = withLength(
   z.string('Enter a pack code.').overwrite(code => code.replace(/[\s\-–—]/g, '').toUpperCase()),
   { min: 1, max: 40 },
 );
@@ -17,7 +17,6 @@ export type PackRequest = z.output<typeof packRequest>;
 const requestOutcome = z.object({ id, status: z.enum(REQUEST_STATUSES) });
 
 const packCode = z.object({ code: z.string(), expiresAt: instant });
-export type PackCode = z.output<typeof packCode>;
 
 const packSummary = z.object({
   size: z.number(),

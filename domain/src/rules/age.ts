@@ -14,7 +14,7 @@ export function lastBirthDateAged(age: number, now: Date) {
   return then.toISOString().slice(0, 10);
 }
 
-export function hasReached(age: number, birthDate: string, now: Date) {
+function hasReached(age: number, birthDate: string, now: Date) {
   return birthDate <= lastBirthDateAged(age, now);
 }
 

@@ -25,7 +25,7 @@ const MINUTES = {
   longEffort: 120,
 } as const;
 
-export type PresetName = keyof typeof MINUTES;
+type PresetName = keyof typeof MINUTES;
 
 const OFFERED: Record<Goal, Record<Level, PresetName[]>> = {
   strength: {
@@ -55,7 +55,7 @@ const OFFERED: Record<Goal, Record<Level, PresetName[]>> = {
   },
 };
 
-export interface Preset {
+interface Preset {
   name: PresetName;
   durationMin: number;
 }

@@ -1,6 +1,6 @@
 import type { Relation } from '../api/cards';
 
-export type RelationState = Relation['state'];
+type RelationState = Relation['state'];
 export type RelationAction = 'send' | 'accept' | 'decline' | 'cancel' | 'remove';
 
 const TRANSITIONS: Record<RelationState, Partial<Record<RelationAction, RelationState>>> = {

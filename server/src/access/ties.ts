@@ -74,7 +74,7 @@ export const sharesFavorite = sql`${viewerFavoriteIds} && array(
 export const isActiveCheckIn = sql`${checkIns.endedAt} is null and ${checkIns.endsAt} > ${NOW}`;
 
 /** Where the viewer is checked in, shared or not. */
-export const viewerGymId = sql`(
+const viewerGymId = sql`(
   select ${checkIns.gymId} from ${checkIns} where ${checkIns.memberId} = ${VIEWER} and ${isActiveCheckIn})`;
 
 export const idsAtViewerGym = sql`(

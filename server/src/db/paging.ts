@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { invalidField } from '../refusal';
 import { param } from './queries';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 /** Queries fetch one row more than a page, to learn whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;

@@ -20,10 +20,11 @@ export function createRelay(sockets: Sockets) {
   sockets.on('deliveries', batch => batch.forEach(deliver));
 
   return (delivery: Delivery) => {
-    if (gathered.length === 0)
-      {nextBatch = delay(GATHER_MS).then(() =>
+    if (gathered.length === 0) {
+      nextBatch = delay(GATHER_MS).then(() =>
         sockets.serverSideEmit('deliveries', gathered.splice(0)),
-      );}
+      );
+    }
 
     gathered.push(delivery);
     deliver(delivery);

@@ -37,7 +37,8 @@ export function isObscene(written: string) {
 /** For text that strangers will read. */
 export function refuseObscenity(fields: Record<string, string | null | undefined>) {
   for (const [field, text] of Object.entries(fields)) {
-    if (text && isObscene(text))
-      {throw invalidField(field, 'Please keep it clean: other members will read this.');}
+    if (text && isObscene(text)) {
+      throw invalidField(field, 'Please keep it clean: other members will read this.');
+    }
   }
 }

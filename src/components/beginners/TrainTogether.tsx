@@ -18,8 +18,9 @@ export function TrainTogether({ member }: Props) {
   const advice = trainTogetherAdvice(level, member);
   if (!advice) return null;
 
-  if (level !== 'beginner')
-    {return <Callout icon={Handshake} title={t('beginners.together.title')} body={advice} />;}
+  if (level !== 'beginner') {
+    return <Callout icon={Handshake} title={t('beginners.together.title')} body={advice} />;
+  }
 
   return member.helpsBeginners ? (
     <Callout

@@ -22,8 +22,9 @@ function usePreview({ id, kind, lastMessage }: Conversation) {
   const from = (name: string, text: string) => t('chat.preview.from', { name, text });
 
   if (draft) return from(t('chat.preview.draft'), draft);
-  if (queued)
-    {return from(t(`chat.progress.${queued.refusal ? 'refused' : 'sending'}`), queued.body);}
+  if (queued) {
+    return from(t(`chat.progress.${queued.refusal ? 'refused' : 'sending'}`), queued.body);
+  }
   if (!lastMessage) return t(`chat.preview.${kind}`);
 
   const text = lastMessage.body || t('chat.erased');

@@ -11,7 +11,7 @@ import { firstName } from '../../utils';
 import { slotsPhrase } from '../member';
 
 export const SCORE_PARTS = ['goal', 'level', 'time'] as const;
-export type ScorePart = (typeof SCORE_PARTS)[number];
+type ScorePart = (typeof SCORE_PARTS)[number];
 
 /** "Same goal, same evenings" */
 export function matchHeadline({ goal, level, sharedSlots }: Match): string {

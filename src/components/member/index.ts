@@ -1,16 +1,12 @@
 export { GoalChip } from './GoalChip';
 export { GoalPicker } from './GoalPicker';
-export { GoalTag } from './GoalTag';
-export { HelpsBeginnersTag } from './HelpsBeginnersTag';
 export { LevelBars } from './LevelBars';
 export { LevelPicker } from './LevelPicker';
-export { LevelTag } from './LevelTag';
 export { MemberCard } from './MemberCard';
 export { MemberRow } from './MemberRow';
 export { MemberTags } from './MemberTags';
 export { SlotPicker } from './SlotPicker';
 export { SlotStrip } from './SlotStrip';
 export { StatusTag } from './StatusTag';
-export { StyleTag } from './StyleTag';
-export { goalIcons, slotIcons, statusIcons, styleIcons } from './icons';
+export { goalIcons, statusIcons, styleIcons } from './icons';
 export { goalAndLevel, slotsPhrase } from './wording';

@@ -40,7 +40,8 @@ export function usePushGateway() {
   }, [live, push]);
 
   useEffect(() => {
-    if (sessions && permission === 'granted')
-      {push.remindOf(itemsOf(sessions)).catch(crashReports.capture);}
+    if (sessions && permission === 'granted') {
+      push.remindOf(itemsOf(sessions)).catch(crashReports.capture);
+    }
   }, [crashReports, permission, push, sessions]);
 }

@@ -23,8 +23,9 @@ export function useFirstDraft(hints: PlanHints = {}) {
   const upcoming = useUpcomingSessions();
   const { times } = useSuggestedTimes(invitees);
 
-  if ([pack, favorites, upcoming].some(query => query.isLoading && !query.isFetched))
-    {return undefined;}
+  if ([pack, favorites, upcoming].some(query => query.isLoading && !query.isFetched)) {
+    return undefined;
+  }
 
   return {
     gym: hints.gym ?? favorites.data?.items[0],

@@ -14,7 +14,6 @@ export { Counter } from './Counter';
 export { DateTile } from './DateTile';
 export { EmptyState } from './EmptyState';
 export { ErrorText } from './ErrorText';
-export { FailedState } from './FailedState';
 export { Field } from './Field';
 export { FormField } from './FormField';
 export { Heading } from './Heading';

@@ -12,7 +12,6 @@ export const admin = {
   reports_other: '{{count}} reports',
   showAll: 'Show all {{count}} reports',
   minor: 'Involves a minor',
-  gym: 'Gym',
   states: { suspended: 'Suspended', deleted: 'Account deleted', hidden: 'Hidden' },
   from: 'From {{name}}',
   quoted: '“{{text}}”',

@@ -31,9 +31,7 @@ export const chat = {
   send: 'Send',
   copy: 'Copy',
   copied: 'Copied',
-  report: 'Report message',
   plan: 'Plan a session',
-  profile: 'View profile',
   groupEmpty: {
     title: 'The session’s chat',
     body: 'Everyone who’s invited can read and write here.',

@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   goBack: 'Go back',
   loading: 'Loading',
   more: 'More options',

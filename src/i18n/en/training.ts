@@ -39,43 +39,38 @@ export const training = {
   styles: {
     powerlifting: {
       label: 'Powerlifting',
-      phrase: 'powerlifting',
       description: 'Squat, bench and deadlift',
     },
     bodybuilding: {
       label: 'Bodybuilding',
-      phrase: 'bodybuilding',
       description: 'A few muscle groups at a time',
     },
     olympic_lifting: {
       label: 'Olympic lifting',
-      phrase: 'Olympic lifting',
       description: 'Snatch, and clean and jerk',
     },
     calisthenics: {
       label: 'Calisthenics',
-      phrase: 'calisthenics',
       description: 'Pull-ups, dips and bodyweight skills',
     },
     conditioning: {
       label: 'Conditioning',
-      phrase: 'conditioning',
       description: 'Circuits and intervals',
     },
-    running: { label: 'Running', phrase: 'running', description: 'Treadmill, track or road' },
-    machines: { label: 'Machines', phrase: 'machines', description: 'Weight stacks and cables' },
-    classes: { label: 'Classes', phrase: 'classes', description: 'In a group, with an instructor' },
+    running: { label: 'Running', description: 'Treadmill, track or road' },
+    machines: { label: 'Machines', description: 'Weight stacks and cables' },
+    classes: { label: 'Classes', description: 'In a group, with an instructor' },
   },
   statuses: {
-    new_here: { label: 'New here', description: 'Still finding my way around' },
-    open_to_partner: { label: 'Open to a partner', description: 'Come and say hello' },
-    need_spot: { label: 'Need a spot', description: 'I’d like a hand on a heavy set' },
-    solo: { label: 'Training solo', description: 'Headphones on today' },
+    new_here: { label: 'New here' },
+    open_to_partner: { label: 'Open to a partner' },
+    need_spot: { label: 'Need a spot' },
+    solo: { label: 'Training solo' },
   },
   bands: {
-    under_2km: { label: 'Under 2 km', phrase: 'under 2 km' },
-    '2_5km': { label: '2–5 km', phrase: '2–5 km' },
-    '5_10km': { label: '5–10 km', phrase: '5–10 km' },
+    under_2km: { label: 'Under 2 km' },
+    '2_5km': { label: '2–5 km' },
+    '5_10km': { label: '5–10 km' },
   },
   fields: {
     goal: 'Main goal',

@@ -1,3 +1,4 @@
+import { SECOND } from '@liftkin/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { aConversation, aMe, aPage, createFakeDevice, renderApp } from '../../../test/app';
 import { MEMBER_KEYS } from '../../services/memberStorage';
@@ -23,11 +24,15 @@ test('tabs count what is waiting, and follow the server’s changes', async () =
   expect(await tab('Pack, 3')).toBeVisible();
 });
 
-test('the socket closes in the background, and the app catches up on returning', async () => {
+test('the socket closes after half a minute in the background, and the app catches up on returning', async () => {
   const { server, services, setForeground } = await renderApp({ routes: badges(1) });
   await tab('Pack, 1');
 
+  jest.useFakeTimers();
   setForeground(false);
+  expect(services.live.connected.get()).toBe(true);
+  await act(() => jest.advanceTimersByTimeAsync(30 * SECOND));
+  jest.useRealTimers();
   expect(services.live.connected.get()).toBe(false);
 
   server.serve(badges(5));

@@ -1,5 +1,5 @@
 export { useCache, type Cache } from './cache';
-export { pagedKey, routeKey, threadKey } from './keys';
+export { pagedKey, threadKey } from './keys';
 export { useLiveUpdates, useWatch } from './live';
 export { useAction, useRouteMutation } from './mutations';
 export { dropping, droppingId, itemsOf, usePagedQuery, useRouteQuery } from './queries';

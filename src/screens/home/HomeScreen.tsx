@@ -21,6 +21,7 @@ export function HomeScreen() {
   const query = useHome();
   const checkIn = useTimedCheckIn(query.data?.checkIn, query.dataUpdatedAt);
   const isBeginner = me.level === 'beginner';
+  const leadsWithMatches = !isBeginner && !checkIn;
 
   useWatch(checkIn ? [checkIn.gymId] : []);
   useRefetchOnReturn(query);
@@ -36,13 +37,13 @@ export function HomeScreen() {
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {home => (
           <>
+            {leadsWithMatches && <HomeMatches />}
             {checkIn ? <CheckInCard checkIn={checkIn} /> : <CheckInInvitation />}
             <FavoriteChips gyms={home.favorites} currentGymId={checkIn?.gymId} />
-            {!isBeginner && <HomeMatches />}
             {isBeginner && !me.firstStepsDismissed && <FirstStepsCard done={home.firstSteps} />}
             <PendingRequests requests={home.requests} count={home.requestCount} />
             <UpNext sessions={home.sessions} />
-            {isBeginner && <HomeMatches />}
+            {!leadsWithMatches && <HomeMatches />}
             {!home.firstSteps.checkedIn && <GuideTip page="firstVisit" />}
           </>
         )}

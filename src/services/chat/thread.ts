@@ -12,7 +12,7 @@ export interface Thread {
   cast: string;
 }
 
-export function castOf({ people }: Conversation): string {
+function castOf({ people }: Conversation): string {
   return people
     .map(({ id, deleted }) => `${id} ${deleted}`)
     .sort()

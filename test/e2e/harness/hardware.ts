@@ -36,7 +36,10 @@ export function hardwareOf(page: Page) {
 
     /** Waits until the app has written this text to the phone's storage. */
     hasStored: (text: string) =>
-      page.waitForFunction(wanted => Object.values(window.localStorage).join().includes(wanted), text),
+      page.waitForFunction(
+        wanted => Object.values(window.localStorage).join().includes(wanted),
+        text,
+      ),
 
     /** Kills the app and starts it again, with whatever it had stored. */
     async relaunch() {

@@ -6,7 +6,7 @@ import { startTown, type Town } from './town';
 export { offset } from '../../../dev/town';
 export { befriend, checkInAt } from '../../server/people';
 export { say } from './town';
-export { expect, type Phone };
+export { expect };
 
 interface Fixtures {
   town: Town;

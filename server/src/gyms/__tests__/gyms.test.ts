@@ -30,8 +30,9 @@ test('nearby gyms come by distance, in pages, out to 10 km', async () => {
 test('name search ignores case, accents, punctuation and word order, and has no wildcards', async () => {
   const town = world.town();
   const { api } = await town.member();
-  for (const name of ['Körperformen', 'John & Jane‘s', '100% Fit', 'Mc Fit', 'Große Halle'])
-    {await town.gym({ name });}
+  for (const name of ['Körperformen', 'John & Jane‘s', '100% Fit', 'Mc Fit', 'Große Halle']) {
+    await town.gym({ name });
+  }
 
   const searches = {
     korperformen: ['Körperformen'],
@@ -43,8 +44,9 @@ test('name search ignores case, accents, punctuation and word order, and has no 
     '\\': [],
   };
 
-  for (const [q, names] of Object.entries(searches))
-    {expect(namesOf(await api.searchGyms({ q }))).toEqual(names);}
+  for (const [q, names] of Object.entries(searches)) {
+    expect(namesOf(await api.searchGyms({ q }))).toEqual(names);
+  }
 });
 
 test('a similar name within 150 m is offered in place of a duplicate, and five a day may be added', async () => {

@@ -8,8 +8,9 @@ const stateOf = async (viewer, { id }) => (await viewer.api.getMember({ id })).r
 
 async function pairs(count) {
   const made = [];
-  for (const batch of chunk(range(count), 20))
-    {made.push(...(await world.town().crowd(2 * batch.length, () => ({ at: null }))));}
+  for (const batch of chunk(range(count), 20)) {
+    made.push(...(await world.town().crowd(2 * batch.length, () => ({ at: null }))));
+  }
 
   return chunk(made, 2);
 }

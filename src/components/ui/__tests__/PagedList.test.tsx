@@ -6,7 +6,10 @@ import { renderPart } from '../../../../test/app';
 function Names({ load }) {
   const query = useInfiniteQuery({
     queryKey: ['names'],
-    queryFn: ({ pageParam }) => load(pageParam),
+    async queryFn({ pageParam }) {
+      const page = await load(pageParam);
+      return { ...page, items: page.items.map(id => ({ id })) };
+    },
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     retry: false,
@@ -15,8 +18,7 @@ function Names({ load }) {
   return (
     <PagedList
       query={query}
-      keyOf={name => name}
-      renderItem={name => <Text>{name}</Text>}
+      renderItem={({ id }) => <Text>{id}</Text>}
       empty={<Text>Nobody yet</Text>}
     />
   );
