@@ -6,7 +6,7 @@ const PASSING_CODE = /^(E[A-Z_]+|08...|40...|53...|55000|57...)$/;
 
 /** node-postgres gives its own connection errors no code. */
 const PASSING_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Client .* not queryable|Query read timeout)/;
+  /^(Connection terminated|timeout exceeded|Client .* not queryable|Query read timeout|Cannot use a pool)/;
 
 export function errorCode(error: unknown): string | undefined {
   const { code, cause } = Object(error) as { code?: unknown; cause?: unknown };

@@ -50,7 +50,7 @@ test('the busiest screens hold at 320 points with the longest names', async ({
   await openSettings(phone, 'Privacy Who');
   await look('privacy', phone.heading('Privacy'));
   await phone.button('Blocked').click();
-  await look('blocked', phone.button('Unblock'));
+  await look('blocked', phone.button(/^Options for/));
 
   await phone.openLink(`liftkin://member/${packmate.id}`);
   await look('profile', phone.button('Message'));
