@@ -20,7 +20,10 @@ export function useOpenLink() {
   return useCallback(
     (url: string) => {
       const action = actionForLink(url);
-      if (action) navigation.dispatch(action);
+      if (action?.type !== 'NAVIGATE') return;
+
+      // A native stack can go back to a screen that is open, but can't bring it forward.
+      navigation.dispatch({ ...action, payload: { ...action.payload, pop: true } });
     },
     [navigation],
   );
@@ -42,5 +45,6 @@ export function useIncomingLinks() {
 export function useOpenProfile() {
   const navigation = useNavigation();
 
-  return ({ id }: { id: string }) => navigation.navigate('MemberProfile', { memberId: id });
+  return ({ id }: { id: string }) =>
+    navigation.navigate('MemberProfile', { memberId: id }, { pop: true });
 }

@@ -8,7 +8,7 @@ import type { Fix, Precision } from '../services/device';
 /** These ask the phone, not the server, so they work offline. */
 const ON_THE_PHONE = { networkMode: 'always' } as const;
 
-const positionKey = (precision: Precision) => ['position', precision];
+const POSITION = { ...ON_THE_PHONE, queryKey: ['position'] };
 
 /** Read again on each return to the app, since it may have been changed in Settings. */
 export function usePermission(of: 'location' | 'notifier') {
@@ -32,7 +32,7 @@ function useLocate() {
     const result = await location.locate(precision);
 
     // Any fix will do for the distances that are on screen.
-    if (result.status === 'found') client.setQueryData(positionKey('approximate'), result);
+    if (result.status === 'found') client.setQueryData(POSITION.queryKey, result);
     await permission.refetch();
 
     return result;
@@ -58,19 +58,26 @@ export interface Whereabouts {
   locate(): void;
 }
 
-/** Where the phone is while a screen is open. It waits for `locate` before it ever prompts. */
+/**
+ * Where the phone is while a screen is open. Only `locate` asks for `precision`: by itself this
+ * takes what any grant allows, and so never prompts.
+ */
 export function useWhereabouts(precision: Precision): Whereabouts {
   const permission = usePermission('location').data;
   const locate = useLocate();
+  const client = useQueryClient();
   const focused = useIsFocused();
-  const { data, dataUpdatedAt, isFetching, refetch } = useQuery({
-    ...ON_THE_PHONE,
-    queryKey: positionKey(precision),
-    queryFn: () => locate(precision),
+  const { data, dataUpdatedAt, isFetching } = useQuery({
+    ...POSITION,
+    queryFn: () => locate('approximate'),
     enabled: permission === 'granted' && focused,
     staleTime: ({ state }) => (state.data?.status === 'found' ? MINUTE : 0),
   });
-  const rest = { fixedAt: dataUpdatedAt, locate: () => refetch() };
+  const rest = {
+    fixedAt: dataUpdatedAt,
+    locate: () =>
+      client.prefetchQuery({ ...POSITION, queryFn: () => locate(precision), staleTime: 0 }),
+  };
 
   if (permission === 'denied') return { ...rest, status: 'denied' };
   if (data?.status === 'found') return { ...rest, ...data };

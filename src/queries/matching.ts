@@ -1,6 +1,7 @@
 import { cellAt, cellCentre, type DiscoverFilters } from '@liftkin/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useOnline, useServices } from '../context';
 import { activeFilters, changeFilters } from '../store/filters';
 import { droppingId, usePagedQuery, useRouteMutation, useRouteQuery } from './core';
@@ -16,11 +17,16 @@ export const useSkipped = () => usePagedQuery('listSkips', {});
 /** Moves the member's area with each new fix. Only the centre of its cell leaves the phone. */
 export function useSearchArea({ fix, fixedAt }: Whereabouts) {
   const online = useOnline();
+  const focused = useIsFocused();
+  const lastSent = useRef(0);
   const { mutate, isError } = useRouteMutation('setArea', { changes: ['discover', 'me'] });
 
   useEffect(() => {
-    if (fix && online) mutate(cellCentre(cellAt(fix)));
-  }, [fix, fixedAt, mutate, online]);
+    if (!fix || !online || !focused || fixedAt === lastSent.current) return;
+
+    lastSent.current = fixedAt;
+    mutate(cellCentre(cellAt(fix)));
+  }, [fix, fixedAt, focused, mutate, online]);
 
   return { isError };
 }

@@ -1,11 +1,20 @@
-import { isOver, MINUTE, sessionStage, type Reply, type Session } from '@liftkin/domain';
+import {
+  isOver,
+  MINUTE,
+  sessionStage,
+  type Input,
+  type Reply,
+  type Session,
+} from '@liftkin/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useMember, useServices } from '../context';
 import { fetchUpcomingSessions } from '../services/upcomingSessions';
 import { useNow } from '../utils';
 import {
   itemsOf,
   pagedKey,
+  useAction,
   usePagedQuery,
   useRouteMutation,
   useRouteQuery,
@@ -47,7 +56,7 @@ export function useNextSessionWith(memberId: string | undefined) {
 export function useSession(id: string) {
   const listed = itemsOf(useUpcomingSessions().data).find(session => session.id === id);
 
-  return useRouteQuery('getSession', { id }, { placeholderData: listed });
+  return useRouteQuery('getSession', { id }, { initialData: listed, staleTime: 0, gcTime: 0 });
 }
 
 /** For a form, which shows any refusal itself. */
@@ -58,7 +67,21 @@ const SAVING = {
     cache.set('getSession', { id: session.id }, session),
 };
 
-export const useCreateSession = () => useRouteMutation('createSession', SAVING);
+/** Every try carries the same id, so that a retry after a lost answer makes no second session. */
+export function useCreateSession(id: string) {
+  const { api } = useServices();
+  const tries = useRef(0);
+
+  return useAction(async (fields: Input<'createSession'>) => {
+    const isRetry = tries.current++ > 0;
+    const session = await api.call('createSession', { ...fields, id });
+    if (!isRetry) return session;
+
+    // The session may be an earlier try's, from before the form was edited.
+    await api.call('updateSession', { ...fields, id });
+    return api.call('inviteToSession', { ...fields, id });
+  }, SAVING);
+}
 
 export const useUpdateSession = () => useRouteMutation('updateSession', SAVING);
 

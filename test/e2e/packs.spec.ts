@@ -7,12 +7,14 @@ test('a request, a cancellation, an accept and a removal show live on every phon
   const sam = await town.member({ displayName: 'Sam R' });
   const maya = await town.member({ displayName: 'Maya K' });
   const [asker, spare, asked] = [await openPhone(sam), await openPhone(sam), await openPhone(maya)];
-  await spare.openTab('Pack');
+  await expect(spare.button('Send pack request: Maya K')).toBeVisible();
   await asked.openLink('liftkin://pack/incoming');
   await asker.openLink(`liftkin://member/${maya.id}`);
 
   await asker.button('Send pack request').click();
   await expect(asked.group('Sam R')).toContainText('You both train evenings');
+  await expect(spare.button('Send pack request: Maya K')).toBeHidden();
+  await spare.openTab('Pack');
   await expect(spare.tab('Outgoing · 1')).toBeVisible();
 
   await asker.button('Cancel request').click();

@@ -1,5 +1,5 @@
 import type { ServerEvents, Topic } from '@liftkin/domain';
-import type { Context } from '../context';
+import type { Call, Context } from '../context';
 
 export const memberRoom = (memberId: string) => `member:${memberId}`;
 export const signInRoom = (signInId: string) => `sign-in:${signInId}`;
@@ -34,4 +34,11 @@ export async function watchersOf({ sockets }: Context, id: string) {
   const watching = await sockets.in(watchRoom(id)).fetchSockets();
 
   return watching.map(socket => socket.data.memberId);
+}
+
+/** For a change that the calling device has already drawn for itself. */
+export function refreshOtherDevices({ afterCommit, viewer, signInId }: Call, ...topics: Topic[]) {
+  const devices = { rooms: [memberRoom(viewer.id)], except: [signInRoom(signInId)] };
+
+  afterCommit(({ relay }) => relay({ ...devices, event: 'changed', payload: [{ topics }] }));
 }

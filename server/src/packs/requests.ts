@@ -7,7 +7,7 @@ import { isSeen, mayBeAsked, mayBeAskedByCode, profileUnavailable } from '../acc
 import type { Call } from '../context';
 import { computed, only, param, prepared } from '../db/queries';
 import { members, packRequests } from '../db/schema';
-import { refresh } from '../live/rooms';
+import { refresh, refreshOtherDevices } from '../live/rooms';
 import { relationColumn } from '../members/cards';
 import { markSeen, matching, notify, retract } from '../notifications/notify';
 import { tooOften } from '../refusal';
@@ -72,6 +72,7 @@ async function open(tx: Call, toId: string, byCode: boolean) {
   );
   await notify(tx, [toId], { kind: 'pack_request', actorId: fromId });
   refresh(tx, [fromId, toId], 'pack');
+  refreshOtherDevices(tx, 'people');
 
   return request;
 }

@@ -8,17 +8,25 @@ import { openersFor } from './wording';
 
 interface Props {
   member: MemberProfile;
-  onChoose: (opener: string) => void;
+  draft: string;
+  onChange: (draft: string) => void;
 }
 
-export function Openers({ member, onChoose }: Props) {
+export function Openers({ member, draft, onChange }: Props) {
   const { t } = useTranslation();
-  const me = useMember();
+  const openers = openersFor(useMember(), member);
+
+  // One opener replaces another, but never the member's own words.
+  const kept = openers.includes(draft) ? '' : draft.trim();
 
   return (
     <Section title={t('beginners.openers.title')}>
-      {openersFor(me, member).map(opener => (
-        <Card key={opener} style={styles.opener} onPress={() => onChoose(opener)}>
+      {openers.map(opener => (
+        <Card
+          key={opener}
+          style={styles.opener}
+          onPress={() => onChange(`${kept} ${opener}`.trim())}
+        >
           <Text>{opener}</Text>
         </Card>
       ))}

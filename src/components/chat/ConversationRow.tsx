@@ -10,7 +10,7 @@ import { ConversationFace } from './ConversationFace';
 import { conversationTitle, formatActivity } from './wording';
 
 /** The latest thing in a conversation: a draft, a queued message or the last one sent. */
-function usePreview({ id, kind, lastMessage }: Conversation) {
+function usePreview({ id, kind, lastMessage, readOnly }: Conversation) {
   const { t } = useTranslation();
   const me = useMember();
   const draft = useAppSelector(state => state.drafts[id]?.trim());
@@ -21,7 +21,7 @@ function usePreview({ id, kind, lastMessage }: Conversation) {
   );
   const from = (name: string, text: string) => t('chat.preview.from', { name, text });
 
-  if (draft) return from(t('chat.preview.draft'), draft);
+  if (draft && !readOnly) return from(t('chat.preview.draft'), draft);
   if (queued) {
     return from(t(`chat.progress.${queued.refusal ? 'refused' : 'sending'}`), queued.body);
   }

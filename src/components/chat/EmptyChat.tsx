@@ -3,7 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useMemberProfile } from '../../queries/matching';
-import { useAppDispatch } from '../../store';
+import { useAppDispatch, useAppSelector } from '../../store';
 import { draftEdited } from '../../store/drafts';
 import { spacing } from '../../theme';
 import { Openers } from '../beginners/Openers';
@@ -16,6 +16,7 @@ interface Props {
 
 function FirstMessage({ conversationId, memberId }: { conversationId: string; memberId: string }) {
   const dispatch = useAppDispatch();
+  const draft = useAppSelector(state => state.drafts[conversationId] ?? '');
   const member = useMemberProfile(memberId).data;
 
   return (
@@ -24,7 +25,8 @@ function FirstMessage({ conversationId, memberId }: { conversationId: string; me
       {member && (
         <Openers
           member={member}
-          onChoose={text => dispatch(draftEdited({ conversationId, text }))}
+          draft={draft}
+          onChange={text => dispatch(draftEdited({ conversationId, text }))}
         />
       )}
     </>

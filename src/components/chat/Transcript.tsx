@@ -26,18 +26,26 @@ function useMarkRead({ id, myReadSeq }: Conversation, seq = 0) {
   }, [id, isDue, live, seq]);
 }
 
-interface Props {
-  conversation: Conversation;
+/** What was unread on arrival. A cached conversation may not know the half of it. */
+function useUnreadOnArrival({ myReadSeq, lastMessage }: Conversation, fresh: boolean) {
+  const through = lastMessage?.seq ?? 0;
+  const [unread, setUnread] = useState({ after: myReadSeq, through, fresh });
+  if (fresh && !unread.fresh) setUnread({ ...unread, through, fresh });
+
+  return unread;
 }
 
-export function Transcript({ conversation }: Props) {
+interface Props {
+  conversation: Conversation;
+  /** The server has answered for the conversation since it was opened. */
+  fresh: boolean;
+}
+
+export function Transcript({ conversation, fresh }: Props) {
   const me = useMember();
   const thread = useThread(conversation);
   const queue = useAppSelector(selectQueue);
-  const [unread] = useState({
-    after: conversation.myReadSeq,
-    through: conversation.lastMessage?.seq ?? 0,
-  });
+  const unread = useUnreadOnArrival(conversation, fresh);
 
   const messages = thread.data?.messages ?? [];
   const queued = queue.filter(({ conversationId }) => conversationId === conversation.id);

@@ -2,7 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../context';
 import { useOpenTab } from '../../navigation/hooks';
-import { itemsOf, useWatch } from '../../queries/core';
+import { itemsOf, useRefetchOnReturn, useWatch } from '../../queries/core';
 import { useDiscover } from '../../queries/matching';
 import { dotted } from '../../utils';
 import { useFilters } from '../discover/useFilters';
@@ -24,6 +24,7 @@ export function HomeMatches() {
   const matches = itemsOf(query.data).slice(0, SHOWN);
 
   useWatch(matches.map(({ id }) => id));
+  useRefetchOnReturn(query);
 
   const openDiscover = () => openTab({ screen: 'Discover' });
 

@@ -45,7 +45,7 @@ export function SessionRow({ session, brief }: Props) {
       subtitle={dotted(formatTime(session.startsAt), details)}
       subtitleLines={brief ? 1 : undefined}
       trailing={brief ? undefined : <StandingTag standing={standingOf(session.myReply, stage)} />}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id }, { pop: true })}
     />
   );
 }

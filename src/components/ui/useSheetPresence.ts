@@ -1,35 +1,24 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { motion } from '../../theme';
 
 const waiting = new Set<() => void>();
-let leavingCount = 0;
+let onStage: string | null = null;
 
 /**
  * Whether a sheet is on screen. It stays while it slides away, and one that opens meanwhile waits
- * for that to end, because iOS will not present a second modal beside the first.
+ * its turn, because iOS will not present a second modal beside the first.
  */
 export function useSheetPresence(open: boolean): boolean {
+  const id = useId();
   const [present, setPresent] = useState(false);
-  const leaving = present && !open;
-
-  useLayoutEffect(() => {
-    if (!leaving) return;
-
-    leavingCount += 1;
-    const timer = setTimeout(() => setPresent(false), motion.quick);
-
-    return () => {
-      clearTimeout(timer);
-      leavingCount -= 1;
-      waiting.forEach(enter => enter());
-    };
-  }, [leaving]);
+  const needsStage = open || present;
 
   useEffect(() => {
-    if (!open) return;
+    if (!needsStage) return;
 
     function enter() {
-      if (leavingCount === 0) setPresent(true);
+      onStage ??= id;
+      if (onStage === id) setPresent(true);
     }
 
     enter();
@@ -37,8 +26,17 @@ export function useSheetPresence(open: boolean): boolean {
 
     return () => {
       waiting.delete(enter);
+      if (onStage === id) onStage = null;
+      waiting.forEach(next => next());
     };
-  }, [open]);
+  }, [id, needsStage]);
+
+  useEffect(() => {
+    if (open || !present) return;
+
+    const timer = setTimeout(() => setPresent(false), motion.quick);
+    return () => clearTimeout(timer);
+  }, [open, present]);
 
   return present;
 }

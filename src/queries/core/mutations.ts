@@ -29,10 +29,11 @@ export function useAction<Result, Variables = void>(
 
   function showAtOnce(variables: Variables) {
     const undos: (() => void)[] = [];
+    const fetching = client.getQueryCache().findAll({ fetchStatus: 'fetching' });
     const undoable = createCache(client, undo => undos.unshift(undo));
     optimistic?.(undoable, variables);
 
-    return undos;
+    return { undos, interrupted: fetching.filter(({ state }) => state.fetchStatus === 'idle') };
   }
 
   return useMutation({
@@ -41,10 +42,14 @@ export function useAction<Result, Variables = void>(
       online.get() ? run(variables) : Promise.reject(unanswered('unreachable')),
     onMutate: showAtOnce,
     onSuccess: (result, variables) => onSuccess?.(result, variables, createCache(client)),
-    onError(error, variables, undos) {
-      undos?.forEach(undo => undo());
+    onError(error, variables, shown) {
+      shown?.undos.forEach(undo => undo());
       if (!quiet) toast.error(error);
       onError?.(error, variables);
+    },
+    onSettled(_result, _error, _variables, shown) {
+      for (const { queryKey } of shown?.interrupted ?? [])
+        void client.invalidateQueries({ queryKey, exact: true });
     },
   });
 }

@@ -23,9 +23,7 @@ export const SAVED_ROUTES: RouteName[] = [
   ...ESSENTIAL_ROUTES,
   'discover',
   'getCheckIn',
-
   'getPackSummary',
-  'getSession',
   'getSupport',
   'listFavorites',
   'listMessages',

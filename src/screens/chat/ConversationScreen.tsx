@@ -70,7 +70,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
             )
           }
         >
-          <Transcript conversation={conversation} />
+          <Transcript conversation={conversation} fresh={query.isFetchedAfterMount} />
         </Screen>
       )}
     </SubjectScreen>

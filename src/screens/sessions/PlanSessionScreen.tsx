@@ -30,13 +30,9 @@ function Planner({ draft, onPlanned }: Props) {
   const { randomId } = useServices();
   const online = useOnline();
   const packmates = itemsOf(usePack().data);
-  const create = useCreateSession();
-
-  // The same id on every try, so that a retry after a lost answer makes no second session.
   const [id] = useState(randomId);
-  const form = useSessionForm(draft, fields =>
-    create.mutateAsync({ ...fields, id }).then(onPlanned),
-  );
+  const create = useCreateSession(id);
+  const form = useSessionForm(draft, fields => create.mutateAsync(fields).then(onPlanned));
   const { inviteeIds } = form.values;
   const most = LIMITS.session.invitees;
 

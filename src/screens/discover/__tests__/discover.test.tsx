@@ -74,3 +74,22 @@ test('Request back on a profile is an ordinary send, and ends in the moment with
   expect(screen.getByText('A time that suits you both')).toBeOnTheScreen();
   expect(device.haptics.success).toHaveBeenCalledTimes(1);
 });
+
+test('a refresh that a skip interrupts is made again', async () => {
+  const { server, socket, tap } = await renderApp({
+    screen: 'Discover',
+    routes: { discover: aPage([aCard()]) },
+  });
+  await screen.findByText('Maya K');
+  await waitFor(() => expect(server.calls('setArea')).toHaveLength(1));
+  const answer = server.hold('discover');
+  const asked = server.calls('discover').length;
+  server.serve({ discover: aPage([aCard({ displayName: 'Jonas O' })]) });
+
+  socket.push('changed', { topics: ['people'] });
+  await waitFor(() => expect(server.calls('discover').length).toBeGreaterThan(asked));
+  await tap('Skip');
+  answer();
+
+  expect(await screen.findByText('Jonas O')).toBeOnTheScreen();
+});
