@@ -48,8 +48,9 @@ export function useAction<Result, Variables = void>(
       onError?.(error, variables);
     },
     onSettled(_result, _error, _variables, shown) {
-      for (const { queryKey } of shown?.interrupted ?? [])
+      for (const { queryKey } of shown?.interrupted ?? []) {
         void client.invalidateQueries({ queryKey, exact: true });
+      }
     },
   });
 }
