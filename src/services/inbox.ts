@@ -32,13 +32,12 @@ export function createInbox(api: Api, credentials: Credentials, notifier: Notifi
     if ((await notifier.permission()) !== 'granted') return;
 
     const wanted = sessions.filter(({ myReply }) => myReply === 'going').map(toReminder);
-    const ahead = wanted.filter(({ at }) => at.getTime() > Date.now());
     const earlier = await recall(signIn, MEMBER_KEYS.reminders);
     const covered = wanted.filter(
-      reminder => ahead.includes(reminder) || earlier.includes(reminder.id),
+      ({ id, at }) => at.getTime() > Date.now() || earlier.includes(id),
     );
 
-    if (!signIn.ended.aborted) await notifier.setReminders(ahead);
+    if (!signIn.ended.aborted) await notifier.setReminders(covered);
     await remember(
       signIn,
       MEMBER_KEYS.reminders,
