@@ -38,6 +38,7 @@ test('2. Onboarding is saved', async ({ town, openPhone }) => {
   await giveBirthDate(phone, '1999-05-01');
   await describeTraining(phone, 'Zoë M', 'Endurance', 'Advanced', 'Early', 'Late');
   await phone.field('About you (optional)').fill('Marathon in May');
+  await phone.hasStored('Marathon in May');
 
   await phone.relaunch();
   await expect(phone.field('About you (optional)')).toHaveValue('Marathon in May');

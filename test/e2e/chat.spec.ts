@@ -70,6 +70,7 @@ test('a long chat has an unread marker, older pages, a way back down and a saved
   await phone.shot('chat/too-long');
 
   await phone.field('Message').fill('Half a thou');
+  await phone.hasStored('Half a thou');
   await phone.relaunch();
   await expect(phone.tab('Chats')).toBeVisible();
   await openChat(phone, 'Maya K');

@@ -107,3 +107,37 @@ test('an advanced lifter finds an equal, and is spared the hand-holding', async 
   await phone.button('Plan a session').click();
   await expect(phone.button(/^Heavy squat day/)).toBeVisible();
 });
+
+test('a 16-year-old is told whom they will meet, and finds only their own age', async ({
+  town,
+  openPhone,
+}) => {
+  const gym = await town.gym();
+  for (const [displayName, age] of [
+    ['Finn', 17],
+    ['Dan', 38],
+  ]) {
+    const { api } = await town.member({ displayName, birthDate: town.bornAged(age) });
+    await api.addFavorite({ gymId: gym.id });
+  }
+  const phone = await openPhone();
+
+  await signInByCode(town, phone, 'zara@example.com');
+  await phone.button(/^Date of birth/).click();
+  await phone.pickDate(town.bornAged(16));
+  await expect(phone.text('You’ll meet people your own age')).toBeVisible();
+  await phone.shot('start/sixteen');
+  await phone.button('Continue').click();
+  await describeTraining(phone, 'Zara', 'Strength', 'Beginner', 'Evening');
+  await phone.button('Continue').click();
+  await expect(phone.option('Same gym only')).toBeChecked();
+  await join(phone);
+
+  await phone.openTab('Discover');
+  await phone.button(/^Save a gym Match/).click();
+  await phone.button('Save Northside Barbell').click();
+  await phone.button('Back').click();
+
+  await expect(phone.group('Finn')).toBeVisible();
+  await expect(phone.group('Dan')).toBeHidden();
+});

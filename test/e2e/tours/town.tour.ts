@@ -4,7 +4,9 @@ import { expect, offset, test } from '../harness';
 async function arrive(town, openPhone, name, options?) {
   await town.seed();
   await town.db.execute('update notifications set seen = true');
-  const phone = await openPhone(await town.resident(name), options);
+  // The town's sessions are planned in this machine's hours.
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const phone = await openPhone(await town.resident(name), { timeZone, ...options });
 
   /** Taps each button in turn, and takes a picture once nothing is loading. */
   async function visit(shot, ...buttons) {
@@ -85,7 +87,7 @@ test('matching, chat and sessions', async ({ town, openPhone }) => {
 });
 
 test('an advanced lifter’s Home', async ({ town, openPhone }) => {
-  const { visit } = await arrive(town, openPhone, 'Tomas');
+  const { visit } = await arrive(town, openPhone, 'Tomas', { width: 430 });
 
   await visit('home/advanced');
 });
