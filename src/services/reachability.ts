@@ -36,7 +36,9 @@ export function createReachability(connectivity: Connectivity, transport: Transp
 
     clearTimeout(nextProbe);
     phoneOnline = connected;
-    online.set(connected);
+    // A network is no proof that our server is back.
+    if (connected) void check();
+    else online.set(false);
   });
 
   return { get: online.get, subscribe: online.subscribe, check };
