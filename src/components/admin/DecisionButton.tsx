@@ -6,6 +6,8 @@ import { dotted, useForm } from '../../utils';
 import { Button, Chip, ChipRow, FormField, Sheet, SubmitButton, useSheet, useToast } from '../ui';
 import { subjectName } from './subjects';
 
+const isSevere = (action: ModerationAction) => action === 'suspend' || action === 'hide_gym';
+
 interface Props {
   action: ModerationAction;
   on: Case;
@@ -43,7 +45,11 @@ function DecisionForm({ action, on, onDone }: Props & { onDone: () => void }) {
         label={t('admin.reason')}
         limit={LIMITS.decisionReason.max}
       />
-      <SubmitButton form={form} label={t(`admin.actions.${action}.label`)} />
+      <SubmitButton
+        form={form}
+        variant={isSevere(action) ? 'danger' : undefined}
+        label={t(`admin.actions.${action}.label`)}
+      />
     </>
   );
 }
@@ -53,13 +59,12 @@ export function DecisionButton({ action, on }: Props) {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
   const label = t(`admin.actions.${action}.label`);
-  const isSevere = action === 'suspend' || action === 'hide_gym';
 
   return (
     <>
       <Button
         label={label}
-        variant={isSevere ? 'danger' : 'secondary'}
+        variant={isSevere(action) ? 'danger' : 'secondary'}
         grow={1}
         onPress={openSheet}
       />

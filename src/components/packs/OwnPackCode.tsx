@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context';
 import { linkTo } from '../../navigation/links';
 import { useCreatePackCode, usePackCode, useRevokePackCode } from '../../queries/packCodes';
-import { formatDayAndTime } from '../../utils';
+import { formatLongDate, formatTime } from '../../utils';
 import { Button, ButtonRow, Card, QueryView, RowsSkeleton, Text } from '../ui';
 
 /** "BX7K 9MQD" */
@@ -37,7 +37,10 @@ export function OwnPackCode() {
                 {inHalves(current.code)}
               </Text>
               <Text variant="small" tone="soft">
-                {t('packs.code.expires', { when: formatDayAndTime(current.expiresAt) })}
+                {t('packs.code.expires', {
+                  time: formatTime(current.expiresAt),
+                  day: formatLongDate(current.expiresAt),
+                })}
               </Text>
               <ButtonRow>
                 <Button

@@ -2,7 +2,7 @@ import { LIMITS, type PackSummary } from '@liftkin/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime } from '../../utils';
+import { formatTime } from '../../utils';
 import { Callout, IconLine } from '../ui';
 
 /** A limit is mentioned once it is this close. */
@@ -20,7 +20,7 @@ export function RequestsLeft({ summary }: Props) {
     <Callout
       icon={Hourglass}
       title={t('packs.limits.spent', { count: LIMITS.pack.requestsPerDay })}
-      body={t('packs.limits.next', { when: formatDayAndTime(summary.nextRequestAt) })}
+      body={t('packs.limits.next', { time: formatTime(summary.nextRequestAt) })}
     />
   ) : (
     <IconLine small icon={Hourglass}>

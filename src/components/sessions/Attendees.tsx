@@ -50,9 +50,11 @@ export function Attendees({ session, stage }: Props) {
                 level && t(`training.levels.${level}.label`),
               )}
               trailing={
-                <StandingTag
-                  standing={reply === 'pending' && !isYetToStart(stage) ? 'unanswered' : reply}
-                />
+                stage !== 'cancelled' && (
+                  <StandingTag
+                    standing={reply === 'pending' && !isYetToStart(stage) ? 'unanswered' : reply}
+                  />
+                )
               }
               onPress={level && userId !== me.id ? () => openProfile(person) : undefined}
             />

@@ -98,7 +98,7 @@ export function Screen({
   const foot = footer && (
     <Stack
       gap="sm"
-      style={[styles.margins, styles.footer]}
+      style={[styles.margins, styles.footer, scroll && styles.ruled]}
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}
@@ -150,4 +150,5 @@ const styles = StyleSheet.create({
   block: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   body: { paddingBottom: spacing.xxl },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg, backgroundColor: colors.page },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
 });

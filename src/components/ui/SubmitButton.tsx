@@ -10,6 +10,7 @@ interface Props<Values extends FormikValues> {
   /** For a form whose faulty field may have scrolled out of view. */
   long?: boolean;
   disabled?: boolean;
+  variant?: 'danger';
 }
 
 export function SubmitButton<Values extends FormikValues>({

@@ -12,7 +12,8 @@ export const account = {
     body: 'This happens at once, and can’t be undone.',
     erased: 'Your profile, photo, e-mail address, check-ins, favourites and requests are erased.',
     sessions: 'You leave every pack, and the sessions you host are cancelled.',
-    messages: 'Messages you sent stay in others’ chats, from “Deleted member”.',
+    messages:
+      'Messages you sent stay in others’ chats, from “Deleted member”, unless you erase them below.',
     eraseMessages: 'Erase the text of my messages too',
     submit: 'Delete my account',
     question: 'Delete your account for good?',

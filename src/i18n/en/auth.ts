@@ -15,7 +15,7 @@ export const auth = {
   },
   farewell: {
     under_age: 'You can’t join just yet',
-    suspended: 'Your account is suspended',
+    suspended: 'You can’t sign in',
   },
   passwordSignIn: {
     title: 'Welcome back',

@@ -18,7 +18,7 @@ export const discover = {
     goals: 'Goals',
     levels: 'Levels',
     distance: 'Distance',
-    sharedTimes: 'Trains when I do',
+    sharedTimes: 'Shared times',
     clear: 'Clear all',
     apply: 'Show matches',
   },

@@ -39,7 +39,7 @@ export const match = {
     points: '{{part}}: up to {{points}}',
     goal: 'All of it for the same main goal, and none otherwise.',
     level: 'All of it at the same level, and half at one level apart.',
-    time: 'How much of the shorter list of usual times you share.',
+    time: 'All of it if one of you trains at all the other’s times, and part for some overlap.',
     order:
       'Discover shows people who score {{least}} or more, best first and then nearest. Nothing else moves anyone up.',
   },

@@ -38,7 +38,7 @@ export const packs = {
     left_one: '{{count}} request left today',
     left_other: '{{count}} requests left today',
     spent: 'You’ve sent {{count}} requests today',
-    next: 'Your next one frees up: {{when}}. You can still accept requests.',
+    next: 'Your next one frees up at {{time}}. You can still accept requests.',
     nearlyFull: 'Your pack has {{size}} of {{most}} members',
     full: 'Your pack is full',
     makeRoom: 'At {{most}}, new requests wait until you remove someone.',
@@ -75,7 +75,7 @@ export const packs = {
     about:
       'Whoever has your code can see your card and send you a request, even if you’re not in Discover. It lasts {{hours}} hours.',
     create: 'Get my code',
-    expires: 'Works until: {{when}}',
+    expires: 'Works until {{time}} on {{day}}',
     share: 'Share',
     revoke: 'Revoke',
     find: 'Find them',

@@ -37,7 +37,7 @@ export const sessions = {
   plan: {
     title: 'Plan a session',
     who: 'Who’s coming',
-    chosen: '{{count}} of {{most}} invited',
+    chosen: '{{count}} chosen, up to {{most}}',
     noPack: 'You can invite people once they’re in your pack. Until then, plan one for yourself.',
     when: 'Start',
     pickTime: 'Choose a day and time',

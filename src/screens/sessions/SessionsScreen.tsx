@@ -6,7 +6,7 @@ import { UpcomingList } from '../../components/sessions/UpcomingList';
 import { IconButton, OfflineBanner, Screen, SegmentedTabs } from '../../components/ui';
 import { useOnline } from '../../context';
 import type { TabProps } from '../../navigation/types';
-import { usePlans } from '../../queries/sessions';
+import { usePlans, useUpcomingSessions } from '../../queries/sessions';
 
 const TABS = ['upcoming', 'past'] as const;
 
@@ -14,12 +14,13 @@ export function SessionsScreen({ navigation }: TabProps<'Sessions'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const plans = usePlans();
+  const hasLoaded = useUpcomingSessions().data !== undefined;
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
 
   return (
     <Screen
       scroll={false}
-      eyebrow={t('sessions.ahead', { count: plans.length })}
+      eyebrow={hasLoaded ? t('sessions.ahead', { count: plans.length }) : t('common.appName')}
       title={t('sessions.title')}
       actions={
         <IconButton
